@@ -1,0 +1,29 @@
+import { isFind, type Cache } from '../../state/cache';
+import type { User } from '../../state/user';
+import { escapeHtml } from '../../text';
+import { badRequest } from '../errors';
+import type { FieldReaders } from '../fields';
+
+const submittedFind = (user: User, code: string) =>
+  user.submitted.find((log) => log.cacheCode === code && isFind(log.type));
+
+const READERS: Record<string, (user: User, code: string) => unknown> = {
+  is_found: (user, code) => user.found.has(code),
+  is_watched: (user, code) => user.watched.has(code),
+  is_recommended: (user, code) => submittedFind(user, code)?.recommended ?? false,
+  my_rating: (user, code) => submittedFind(user, code)?.rating ?? null,
+  my_notes: (user, code) => escapeHtml(user.notes[code] ?? '') || null,
+};
+
+export function personalFields(user: User): FieldReaders<Cache> {
+  return Object.fromEntries(
+    Object.entries(READERS).map(([name, read]) => [name, ({ code }: Cache) => read(user, code)]),
+  );
+}
+
+export function refusePersonalFields(names: string[]): void {
+  const name = names.find((candidate) => Object.hasOwn(READERS, candidate));
+  if (!name) return;
+  const alternative = name === 'is_found' ? "Either 'user_uuid' parameter OR " : '';
+  throw badRequest(`${alternative}Level 3 Authentication is required to access '${name}' field.`);
+}

@@ -1,0 +1,80 @@
+import { locationText } from '../../geo';
+import { seededUuid } from '../../random';
+import { absoluteLinks, absoluteUrl, cacheUrl } from '../../site/links';
+import { formatSiteTime, parseSiteTime } from '../../siteTime';
+import { ATTRIBUTES } from '../../state/attributes';
+import { isFind, type Cache, type Log, type Picture } from '../../state/cache';
+import { textToHtml } from '../../text';
+import type { Call } from '../call';
+import { selectFields, type FieldReaders } from '../fields';
+import { translate } from '../language';
+import { profile } from '../users';
+import { attributionNote, fullDescription } from './description';
+import { describeWaypoints } from './waypoints';
+
+function describePicture(siteUrl: string, { url, caption = '', isSpoiler = false }: Picture) {
+  const uuid = seededUuid(url);
+  return {
+    uuid,
+    url: absoluteUrl(siteUrl, url),
+    thumb_url: `${siteUrl}/thumbs.php?uuid=${uuid}`,
+    caption,
+    is_spoiler: isSpoiler,
+  };
+}
+
+const logFields = (siteUrl: string): FieldReaders<Log> => ({
+  uuid: (log) => log.id,
+  date: (log) => formatSiteTime(log.time),
+  user: (log) => profile(siteUrl, log.author),
+  type: (log) => log.type,
+  comment: (log) => absoluteLinks(siteUrl, log.comment),
+  was_recommended: (log) => log.recommended,
+  images: (log) => log.images.map((picture) => describePicture(siteUrl, picture)),
+});
+
+function lastFound({ logs }: Cache): string | null {
+  const find = logs.find((log) => isFind(log.type));
+  return find ? formatSiteTime(find.time) : null;
+}
+
+export function publicFields({ site, params, user }: Call): FieldReaders<Cache> {
+  const languages = params.languages();
+  const audience = { siteUrl: site.url, languages };
+  const isAttributed = params.choice('attribution_append', ['full', 'static', 'none']) !== 'none';
+  const logCount = params.raw('lpc') === 'all' ? Infinity : params.count('lpc', 10);
+  const logFieldNames = params.list('log_fields', 'uuid|date|user|type|comment');
+  const describeLog = selectFields(logFields(site.url), logFieldNames);
+
+  return {
+    code: (cache) => cache.code,
+    name: (cache) => cache.name,
+    location: locationText,
+    type: (cache) => cache.type,
+    status: (cache) => cache.status,
+    url: (cache) => cacheUrl(site.url, cache.code),
+    owner: (cache) => profile(site.url, cache.owner),
+    size2: (cache) => cache.size,
+    difficulty: (cache) => cache.difficulty,
+    terrain: (cache) => cache.terrain,
+    recommendations: (cache) => cache.recommendations,
+    req_passwd: (cache) => Boolean(cache.password),
+    short_description: (cache) => translate(cache.shortDescription, languages),
+    description: (cache) => fullDescription(cache, audience, isAttributed),
+    attribution_note: (cache) => attributionNote(cache, audience),
+    hint: (cache) => textToHtml(translate(cache.hint, languages)),
+    hint2: (cache) => translate(cache.hint, languages),
+    images: (cache) =>
+      cache.images.map((picture, index) => ({
+        ...describePicture(site.url, picture),
+        unique_caption: `${index + 1}`,
+      })),
+    attr_acodes: (cache) => cache.attributes.map((name) => ATTRIBUTES[name].code),
+    attrnames: (cache) =>
+      cache.attributes.map((name) => translate(ATTRIBUTES[name].label, languages)),
+    latest_logs: (cache) => cache.logs.slice(0, logCount).map(describeLog),
+    alt_wpts: (cache) => describeWaypoints(cache, languages, user?.solved[cache.code]),
+    last_found: lastFound,
+    last_modified: (cache) => formatSiteTime(parseSiteTime(cache.hiddenOn)),
+  };
+}

@@ -1,0 +1,14 @@
+import type { Site } from '../state/site';
+import type { User } from '../state/user';
+import type { Params } from './params';
+
+/** One authenticated call of a method. */
+export interface Call {
+  site: Site;
+  params: Params;
+  user: User | null;
+}
+
+export interface UserCall extends Call {
+  user: User;
+}
