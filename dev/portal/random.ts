@@ -4,8 +4,6 @@ export type Choices<Item> = readonly [Item, ...Item[]];
 
 const digest = (seed: string) => createHash('sha1').update(seed).digest();
 
-export const seededNumber = (seed: string) => digest(seed).readUInt32BE();
-
 export function seededUuid(seed: string): string {
   const hex = digest(seed).toString('hex', 0, 16).toUpperCase();
   return hex.replace(/^(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
@@ -16,7 +14,7 @@ export class Random {
   private state: number;
 
   constructor(seed: string) {
-    this.state = seededNumber(seed) | 1;
+    this.state = digest(seed).readUInt32BE() | 1;
   }
 
   between(min: number, max: number): number {

@@ -48,7 +48,7 @@ export interface Cache extends Point {
   difficulty: number;
   terrain: number;
   owner: string;
-  /** The day it was hidden, or on which an event takes place. */
+  /** When it was hidden, or when an event begins: a day or an ISO 8601 time. */
   hiddenOn: string;
   shortDescription: Localized;
   /** HTML. */

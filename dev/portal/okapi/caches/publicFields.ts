@@ -6,6 +6,7 @@ import { ATTRIBUTES } from '../../state/attributes';
 import { isFind, type Cache, type Log, type Picture } from '../../state/cache';
 import { textToHtml } from '../../text';
 import type { Call } from '../call';
+import { badRequest } from '../errors';
 import { selectFields, type FieldReaders } from '../fields';
 import { translate } from '../language';
 import { profile } from '../users';
@@ -33,18 +34,29 @@ const logFields = (siteUrl: string): FieldReaders<Log> => ({
   images: (log) => log.images.map((picture) => describePicture(siteUrl, picture)),
 });
 
+function latestLogsReader({ site, params, user }: Call) {
+  const count = params.raw('lpc') === 'all' ? Infinity : params.count('lpc', 10);
+  const names = params.list('log_fields', 'uuid|date|user|type|comment');
+  const describe = selectFields(logFields(site.url), names);
+  const isOwnOnly = params.flag('user_logs_only');
+  if (isOwnOnly && !user)
+    throw badRequest("Level 3 Authentication is required for 'user_logs_only'.");
+  const isWanted = (log: Log) => !isOwnOnly || log.author === user?.name;
+  return ({ logs }: Cache) => logs.filter(isWanted).slice(0, count).map(describe);
+}
+
 function lastFound({ logs }: Cache): string | null {
   const find = logs.find((log) => isFind(log.type));
   return find ? formatSiteTime(find.time) : null;
 }
 
-export function publicFields({ site, params, user }: Call): FieldReaders<Cache> {
+const dateHidden = (cache: Cache) => formatSiteTime(parseSiteTime(cache.hiddenOn));
+
+export function publicFields(call: Call): FieldReaders<Cache> {
+  const { site, params, user } = call;
   const languages = params.languages();
   const audience = { siteUrl: site.url, languages };
   const isAttributed = params.choice('attribution_append', ['full', 'static', 'none']) !== 'none';
-  const logCount = params.raw('lpc') === 'all' ? Infinity : params.count('lpc', 10);
-  const logFieldNames = params.list('log_fields', 'uuid|date|user|type|comment');
-  const describeLog = selectFields(logFields(site.url), logFieldNames);
 
   return {
     code: (cache) => cache.code,
@@ -72,9 +84,10 @@ export function publicFields({ site, params, user }: Call): FieldReaders<Cache> 
     attr_acodes: (cache) => cache.attributes.map((name) => ATTRIBUTES[name].code),
     attrnames: (cache) =>
       cache.attributes.map((name) => translate(ATTRIBUTES[name].label, languages)),
-    latest_logs: (cache) => cache.logs.slice(0, logCount).map(describeLog),
+    latest_logs: latestLogsReader(call),
     alt_wpts: (cache) => describeWaypoints(cache, languages, user?.solved[cache.code]),
     last_found: lastFound,
-    last_modified: (cache) => formatSiteTime(parseSiteTime(cache.hiddenOn)),
+    date_hidden: dateHidden,
+    last_modified: dateHidden,
   };
 }

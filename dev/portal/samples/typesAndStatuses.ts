@@ -1,0 +1,171 @@
+import type { CacheFields } from '../state/cache';
+import { paragraphs, photo } from './parts';
+
+/** One cache of each less usual type, and of each status other than Available. */
+export const TYPES_AND_STATUSES: CacheFields[] = [
+  {
+    code: 'OP0005',
+    name: 'Dzwon na Kanonii',
+    type: 'Virtual',
+    size: 'none',
+    lat: 52.2492,
+    lon: 21.0146,
+    difficulty: 1,
+    terrain: 1,
+    password: 'Żółw123',
+    attributes: ['wheelchair', 'historic'],
+    shortDescription: 'Skrzynka bez pojemnika. Obejdź dzwon trzy razy i pomyśl życzenie.',
+    description: paragraphs(
+      'Ten dzwon nigdy nie zawisł na żadnej wieży. Tuż za nim stoi najwęższa kamienica Starego Miasta.',
+      'Hasło do wpisu to powolne zwierzę w skorupie, wielką literą, a po nim <b>123</b>.',
+    ),
+    images: [photo('houses-kanonia', 'Kanonia o poranku')],
+  },
+  {
+    code: 'OP0006',
+    name: 'Kamera na placu',
+    type: 'Webcam',
+    size: 'none',
+    lat: 52.2414,
+    lon: 21.0128,
+    logs: [],
+  },
+  {
+    code: 'OP0007',
+    name: 'Keszerskie pierogi na Mariensztacie',
+    type: 'Event',
+    size: 'none',
+    lat: 52.2459,
+    lon: 21.0178,
+    difficulty: 1,
+    terrain: 1,
+    owner: 'Sawa',
+    hiddenOn: '2025-06-21T17:00',
+    password: 'pierogi',
+    attributes: ['children', 'wheelchair'],
+    shortDescription: 'Spotkanie w najdłuższy dzień roku.',
+    description: paragraphs(
+      'Spotykamy się <b>21 czerwca o 17:00</b> przy fontannie na rynku. Będzie wymiana geokretów i konkurs na najlepsze maskowanie.',
+      'Hasłem do wpisu jest to, co znajdzie się na talerzach.',
+    ),
+    logs: [
+      {
+        type: 'Attended',
+        author: 'flisak',
+        date: '2025-06-21T21:15',
+        comment: '<p>Ruskie wygrały z kapustą. Do zobaczenia za rok!</p>',
+      },
+      {
+        type: 'Will attend',
+        author: 'Ola i Tymek',
+        date: '2025-06-10T09:00',
+        comment: '<p>Będziemy we dwoje, z psem.</p>',
+      },
+    ],
+  },
+  {
+    code: 'OP0008',
+    name: 'Wędrująca Złota Kaczka',
+    type: 'Moving',
+    size: 'nano',
+    lat: 52.2366,
+    lon: 21.0231,
+    attributes: ['magnetic', 'pen'],
+    shortDescription: 'Znajdź, wpisz się i przenieś w inne miejsce.',
+    description: paragraphs(
+      'Kaczka opuściła podziemia pałacu Ostrogskich i zwiedza Powiśle. Przenieś ją najwyżej o kilometr i podaj we wpisie nowe współrzędne.',
+    ),
+    hint: 'Teraz: poręcz schodów.',
+    logs: [
+      {
+        type: 'Moved',
+        author: 'Łazik',
+        date: '2025-08-30T16:20',
+        comment: '<p>Wróciła na Tamkę, blisko domu.</p>',
+      },
+    ],
+  },
+  {
+    code: 'OP0009',
+    name: 'Biblioteczka pod chmurką',
+    type: 'Other',
+    size: 'other',
+    lat: 52.2424,
+    lon: 21.0247,
+    owner: 'Zosia_S',
+    shortDescription: 'Jedna z książek nie jest książką.',
+    description:
+      'Na półce do wymiany książek stoi tom, którego nikt nie pożycza.\r\nOdłóż go dokładnie tam, gdzie stał.',
+    hint: 'Atlas grzybów, tom drugi.',
+  },
+  {
+    code: 'OP000A',
+    name: 'Głosy Wisły',
+    type: 'Podcast',
+    size: 'xlarge',
+    lat: 52.2519,
+    lon: 21.0158,
+    owner: 'flisak',
+    attributes: ['bike', 'nature'],
+    shortDescription: 'Nagranie poprowadzi cię bulwarem do skrzyni.',
+    description: paragraphs(
+      'Przed wyjściem pobierz <a href="https://example.org/glosy-wisly.mp3">nagranie</a> (12 minut). Włącz je przy schodach i idź spokojnie z nurtem.',
+    ),
+    images: [photo('river-boulevard', 'Początek trasy')],
+  },
+  {
+    code: 'OP000B',
+    name: 'Plecak Ali',
+    type: 'Own',
+    lat: 52.2432,
+    lon: 21.0031,
+    owner: 'ala',
+    shortDescription: 'Ta skrzynka chodzi razem z właścicielką.',
+    description: paragraphs(
+      'Logbook noszę w bocznej kieszeni zielonego plecaka. Spotkasz mnie na szlaku? Zapytaj o drogę na biegun.',
+    ),
+  },
+  {
+    code: 'OP000C',
+    name: 'Zamek z piasku',
+    status: 'Archived',
+    lat: 52.2531,
+    lon: 21.0226,
+    description: paragraphs('Skrzynka na praskiej plaży, z najlepszym widokiem na Stare Miasto.'),
+    logs: [
+      {
+        type: 'Archived',
+        author: 'Wars',
+        date: '2024-09-22T10:00',
+        comment: '<p>Wysoka woda zabrała pojemnik razem z kryjówką.</p>',
+      },
+    ],
+  },
+  {
+    code: 'OP000D',
+    name: 'Arkady Kubickiego',
+    status: 'Temporarily unavailable',
+    lat: 52.2484,
+    lon: 21.0166,
+    attributes: ['historic'],
+    teamAnnotation:
+      '<div class="ocTeamCommentHeader">2025-06-15:</div>Prosimy o serwis skrzynki po zakończeniu remontu.',
+    description: paragraphs(
+      'Pod tymi sklepieniami biegła kiedyś ulica. Pojemnik jest na zewnątrz, więc bilet nie będzie potrzebny.',
+    ),
+    logs: [
+      {
+        type: 'OC Team comment',
+        author: 'Zespół serwisu',
+        date: '2025-06-15T12:30',
+        comment: '<p>Czy wiadomo już, kiedy skrzynka wróci?</p>',
+      },
+      {
+        type: 'Temporarily unavailable',
+        author: 'Wars',
+        date: '2025-02-03T09:10',
+        comment: '<p>Stanęły rusztowania. Zabieram pojemnik do domu.</p>',
+      },
+    ],
+  },
+];
