@@ -10,9 +10,18 @@ const FAILURES = {
     passing: false,
     message: `The portal did not answer within ${LIMITS.callTimeoutMs / 1000} seconds.`,
   },
-  portalUnavailable: { passing: true, message: 'The portal is having trouble. Try again later.' },
+  portalUnavailable: { passing: true, message: 'The portal is not available. Try again later.' },
+  portalFault: {
+    passing: true,
+    message: 'The portal reported an error of its own. Try again later.',
+  },
   badReply: { passing: false, message: 'The portal sent an answer that could not be read.' },
   portalRefused: { passing: false, message: 'The portal refused the request.' },
+  cacheGone: { passing: false, message: 'This cache is no longer on the portal.' },
+  geocoderUnavailable: {
+    passing: false,
+    message: 'Address search is not answering. Try again later, or type coordinates.',
+  },
   invalidInput: { passing: false, message: 'The request was not valid.' },
   signInNeeded: { passing: false, message: 'Sign in to the portal first.' },
   signInExpired: { passing: false, message: 'Your portal sign-in has expired. Sign in again.' },
@@ -32,7 +41,7 @@ export function isFailureKind(value: unknown): value is FailureKind {
 
 /**
  * A failed call, with a message that is fit to show. It crosses the wire as a callable
- * function's error, with `{ kind }` as the details.
+ * function's error, with `{ kind, message }` as the details.
  */
 export class Failure extends Error {
   constructor(

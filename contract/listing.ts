@@ -83,3 +83,5 @@ export interface Listing extends Point {
   /** Null when the caller is signed out, so the portal could not tell. */
   personal: PersonalMarks | null;
 }
+
+export const EVENT_TYPE = 'Event';

@@ -1,0 +1,86 @@
+import sanitizeHtml, { type Attributes, type Tag } from 'sanitize-html';
+
+import { LIMITS } from '@/contract/limits';
+
+import { inlineImage, webUrl, type InlineImage } from './urls';
+
+const words = (list: string) => list.trim().split(/\s+/);
+
+const TAGS = words(`
+  a abbr b big blockquote br caption center cite code col colgroup dd del details div dl dt em
+  figcaption figure font h1 h2 h3 h4 h5 h6 hr i img ins kbd li mark ol p pre q s small span strike
+  strong sub summary sup table tbody td tfoot th thead tr tt u ul`);
+
+const ATTRIBUTES = {
+  '*': words('style align title dir bgcolor'),
+  a: ['href'],
+  font: words('color size'),
+  img: words('src alt width height'),
+  ol: words('start type'),
+  table: ['border'],
+  td: words('colspan rowspan'),
+  th: words('colspan rowspan'),
+};
+
+/** Words, numbers and colours. With no other function and no escapes, a value can load nothing. */
+const INERT_VALUE = [/^(?:(?:rgb|hsl)a?\([\d\s.,%/]*\)|[\w\s#%.,'"-])+$/i];
+
+const STYLES = Object.fromEntries(
+  words(`
+    color background background-color font-family font-size font-style font-weight text-align
+    text-decoration vertical-align white-space border border-color border-style border-width`).map(
+    (property) => [property, INERT_VALUE],
+  ),
+);
+
+const EMBEDDED_IMAGE = /^data:image\/[\w+.-]+;base64,/i;
+const NOTHING: Tag = { tagName: 'span', attribs: {} };
+
+function link({ href, ...others }: Attributes, site: string): Tag {
+  const url = href?.startsWith('#') ? null : webUrl(href, site);
+  return { tagName: 'a', attribs: url ? { href: url, ...others } : others };
+}
+
+function withinLimit(html: string): string {
+  if (Buffer.byteLength(html) <= LIMITS.listingHtmlBytes) return html;
+  const { read } = new TextEncoder().encodeInto(html, new Uint8Array(LIMITS.listingHtmlBytes));
+  return html.slice(0, read);
+}
+
+/** An owner's HTML with nothing left that can run, and nothing that loads but the listed images. */
+export function safeDescription(source: string, site: string) {
+  const images: InlineImage[] = [];
+  const kept = withinLimit(source);
+  const html = sanitizeHtml(kept, {
+    allowedTags: TAGS,
+    allowedAttributes: ATTRIBUTES,
+    allowedStyles: { '*': STYLES },
+    allowedSchemesByTag: { img: ['http', 'https', 'data'] },
+    nonTextTags: words('script style textarea option title xmp'),
+    exclusiveFilter: ({ tag, attribs }) => tag === 'img' && !attribs.src,
+    transformTags: {
+      a: (_, attributes) => link(attributes, site),
+      iframe: (_, { src }) => {
+        const href = webUrl(src, site);
+        return href ? { tagName: 'a', attribs: { href }, text: 'Embedded page (online)' } : NOTHING;
+      },
+      img: (tagName, attributes) => {
+        const { src = '', ...others } = attributes;
+        const image = inlineImage(attributes, site);
+        if (image) images.push(image);
+        const safeSource = image?.url ?? (EMBEDDED_IMAGE.test(src) ? src : '');
+        return { tagName, attribs: { src: safeSource, ...others } };
+      },
+    },
+  });
+  return { html, images, isCut: kept.length < source.length };
+}
+
+/** Text and links alone. */
+export function safeNote(source: string, site: string): string {
+  return sanitizeHtml(source, {
+    allowedTags: ['a', 'br'],
+    allowedAttributes: { a: ['href'] },
+    transformTags: { a: (_, attributes) => link(attributes, site) },
+  });
+}

@@ -1,0 +1,126 @@
+import { z } from 'zod';
+
+import type { LogOutcome, LogSubmission } from '@/contract/calls';
+import { failedWith } from '@/contract/failure';
+import { EVENT_TYPE } from '@/contract/listing';
+
+import { plainText } from '../html/plainText';
+import { ask, siteUrl, type Access, type Params } from './client';
+import { day } from './geocache';
+
+const PORTAL_TYPES = { found: 'Found it', dnf: "Didn't find it", comment: 'Comment' };
+const EMOJI = /[\u{10000}-\u{10FFFF}]/u;
+
+const verdict = z.union([
+  z.object({ success: z.literal(true), log_uuid: z.string() }),
+  z.object({ success: z.literal(false), message: z.string() }),
+]);
+
+const storedLog = z.object({
+  uuid: z.string(),
+  date: day,
+  type: z.string(),
+  comment: z.string(),
+  user: z.object({ uuid: z.string() }),
+});
+
+const isAttendance = (log: LogSubmission) => log.type === 'found' && log.cacheType === EVENT_TYPE;
+const portalType = (log: LogSubmission) =>
+  isAttendance(log) ? 'Attended' : PORTAL_TYPES[log.type];
+
+function refusal(message: string, recommendationRefused = false): LogOutcome {
+  return { accepted: false, message, recommendationRefused };
+}
+
+async function askCache<Shape>(
+  access: Access,
+  code: string,
+  params: Params,
+  schema: z.ZodType<Shape>,
+) {
+  const caches = z.record(z.string(), schema.nullable());
+  return (await ask(access, 'caches/geocaches', { cache_codes: code, ...params }, caches))[code];
+}
+
+/**
+ * A bare day keeps its date in the portal's zone, where it means midnight. The portal refuses an
+ * attendance before the event began, so on the event's day its starting time is sent.
+ */
+async function timeOf(access: Access, log: LogSubmission): Promise<string> {
+  if (!isAttendance(log)) return log.date;
+  const schema = z.object({ date_hidden: z.string() });
+  const event = await askCache(access, log.cacheCode, { fields: 'date_hidden' }, schema);
+  return event?.date_hidden.startsWith(log.date) ? event.date_hidden : log.date;
+}
+
+async function post(access: Access, log: LogSubmission): Promise<LogOutcome> {
+  const params = {
+    cache_code: log.cacheCode,
+    logtype: portalType(log),
+    comment: log.text,
+    comment_format: 'plaintext',
+    when: await timeOf(access, log),
+    langpref: 'en',
+    ...(log.rating !== null && { rating: String(log.rating) }),
+    ...(log.recommend && { recommend: 'true' }),
+    ...(log.password && { password: log.password }),
+  };
+  const answer = await ask(access, 'logs/submit', params, verdict);
+  if (answer.success) return { accepted: true, portalLogId: answer.log_uuid };
+
+  // The portal does not trim passwords, and phone keyboards add a space after a word.
+  if (log.password && log.password !== log.password.trim() && /password/i.test(answer.message)) {
+    return post(access, { ...log, password: log.password.trim() });
+  }
+  return refusal(answer.message, log.recommend && /recommend/i.test(answer.message));
+}
+
+async function findStored(access: Access, accountId: string, log: LogSubmission) {
+  const params = {
+    fields: 'latest_logs',
+    lpc: 'all',
+    user_logs_only: 'true',
+    log_fields: Object.keys(storedLog.shape).join('|'),
+  };
+  const schema = z.object({ latest_logs: z.array(storedLog) });
+  const gist = (text: string) => text.replace(/[\s?\u{10000}-\u{10FFFF}]/gu, '');
+  const stored = (await askCache(access, log.cacheCode, params, schema))?.latest_logs.find(
+    (entry) =>
+      entry.user.uuid === accountId &&
+      entry.date === log.date &&
+      entry.type === portalType(log) &&
+      gist(plainText(entry.comment, siteUrl()).text) === gist(log.text),
+  );
+  return stored && ({ accepted: true, portalLogId: stored.uuid } satisfies LogOutcome);
+}
+
+/**
+ * Some portals' databases cannot hold emoji. One kind stores question marks, and then does not
+ * know a second sending for a duplicate. The other fails every time with an error 500.
+ */
+async function postWithEmoji(access: Access, accountId: string, log: LogSubmission) {
+  const earlier = await findStored(access, accountId, log);
+  if (earlier) return earlier;
+  try {
+    return await post(access, log);
+  } catch (error) {
+    if (!failedWith(error, 'portalFault')) throw error;
+    return (
+      (await findStored(access, accountId, log)) ??
+      refusal('The portal could not store this log. It may not take emoji: try without them.')
+    );
+  }
+}
+
+export async function postLog(
+  access: Access,
+  accountId: string,
+  log: LogSubmission,
+): Promise<LogOutcome> {
+  try {
+    return await (EMOJI.test(log.text) ? postWithEmoji(access, accountId, log) : post(access, log));
+  } catch (error) {
+    if (failedWith(error, 'cacheGone')) return refusal(error.message);
+    throw error;
+  }
+}
