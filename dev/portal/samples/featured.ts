@@ -20,7 +20,7 @@ export const FEATURED: CacheFields[] = [
     ),
     hint: 'Trzecia cegła od dołu, za rynną. Magnes.',
     images: [
-      photo('castle-gardens', 'Zamek od strony ogrodów'),
+      photo('river-terrace', 'Widok z tarasu na Wisłę'),
       photo('houses-square', 'Kamienice przy placu Zamkowym'),
       spoiler('wall-castle', 'Tu jest skrzynka'),
     ],
@@ -39,7 +39,7 @@ export const FEATURED: CacheFields[] = [
         date: '2025-09-06T11:30',
         comment:
           '<p>Zdążyliśmy na hejnał, a skrzynkę wypatrzyła najmłodsza Sówka. Wzięliśmy żeton, zostawiliśmy dinozaura.</p>',
-        images: [photo('river-terrace', 'Widok z tarasu na Wisłę')],
+        images: [photo('forest-gardens', 'Spacer po ogrodach')],
       },
       {
         type: "Didn't find it",

@@ -13,6 +13,7 @@ export interface UserFields {
   /** Plain text, by cache code. */
   notes?: Record<string, string>;
   solved?: Record<string, Point>;
+  ratings?: Record<string, number>;
 }
 
 export interface SubmittedLog {
@@ -34,6 +35,7 @@ export interface User extends Login {
   found: Set<string>;
   notes: Record<string, string>;
   solved: Record<string, Point>;
+  ratings: Record<string, number>;
   submitted: SubmittedLog[];
 }
 
@@ -52,6 +54,7 @@ export function createUser(fields: UserFields): User {
     found: new Set(found),
     notes,
     solved,
+    ratings: { ...fields.ratings },
     submitted: [],
   };
 }

@@ -32,7 +32,7 @@ export function generateCaches({
   descriptionBytes = 1000,
   logs = 3,
   images = 0,
-  imageBytes = 20_000,
+  imageBytes = 30_000,
   spoilers = 0,
 }: GenerateOptions): CacheFields[] {
   if (!/^[A-Z]{2}$/.test(prefix)) throw new Error(`"${prefix}" is not two capital letters.`);

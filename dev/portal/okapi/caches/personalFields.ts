@@ -1,17 +1,15 @@
-import { isFind, type Cache } from '../../state/cache';
+import type { Cache } from '../../state/cache';
 import type { User } from '../../state/user';
 import { escapeHtml } from '../../text';
 import { badRequest } from '../errors';
 import type { FieldReaders } from '../fields';
 
-const submittedFind = (user: User, code: string) =>
-  user.submitted.find((log) => log.cacheCode === code && isFind(log.type));
-
 const READERS: Record<string, (user: User, code: string) => unknown> = {
   is_found: (user, code) => user.found.has(code),
   is_watched: (user, code) => user.watched.has(code),
-  is_recommended: (user, code) => submittedFind(user, code)?.recommended ?? false,
-  my_rating: (user, code) => submittedFind(user, code)?.rating ?? null,
+  is_recommended: (user, code) =>
+    user.submitted.some((log) => log.cacheCode === code && log.recommended),
+  my_rating: (user, code) => user.ratings[code] ?? null,
   my_notes: (user, code) => escapeHtml(user.notes[code] ?? '') || null,
 };
 

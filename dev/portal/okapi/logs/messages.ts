@@ -47,6 +47,10 @@ export const MESSAGES = {
     en: `You have already submitted ${isEvent ? 'an "Attended"' : 'a "Found it"'} log entry once. Now you may submit "Comments" only!`,
     pl: 'Już opublikowałeś jeden wpis typu "Znaleziona" dla tej skrzynki. Teraz możesz dodawać jedynie "Komentarze"!',
   }),
+  alreadyRated: {
+    en: 'You have already rated this cache once. Your rating cannot be changed.',
+    pl: 'Już oceniłeś tę skrzynkę. Ocena nie może być zmieniona.',
+  },
   noRecommendations: (finds: number) => ({
     en: `You don't have any recommendations to give. Find ${finds === 1 ? 'one more cache' : `${finds} more caches`} first!`,
     pl: `Nie masz żadnych rekomendacji do przyznania. Najpierw znajdź ${finds === 1 ? 'jeszcze jedną skrzynkę' : `${finds} skrzynek`}!`,

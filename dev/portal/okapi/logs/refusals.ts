@@ -51,7 +51,8 @@ export function authorRefusal(cache: Cache, type: string, user: User): Refusal {
   if (user.found.has(cache.code)) return MESSAGES.alreadyFound(isEvent(cache));
 }
 
-export function quotaRefusal({ recommended }: Entry, user: User): Refusal {
+export function opinionRefusal({ cache, rating, recommended }: Entry, user: User): Refusal {
+  if (rating && user.ratings[cache.code]) return MESSAGES.alreadyRated;
   const lacking = findsLacking(user);
   if (recommended && lacking > 0) return MESSAGES.noRecommendations(lacking);
 }

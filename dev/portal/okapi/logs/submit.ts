@@ -6,7 +6,7 @@ import type { UserCall } from '../call';
 import { translate } from '../language';
 import { readEntry, type Entry } from './entry';
 import { MESSAGES } from './messages';
-import { authorRefusal, contentRefusal, quotaRefusal } from './refusals';
+import { authorRefusal, contentRefusal, opinionRefusal } from './refusals';
 
 type Outcome = { id: string } | { refusal: Localized };
 
@@ -21,6 +21,7 @@ function store(entry: Entry, user: User): string {
     user.found.add(cache.code);
     user.findCount += 1;
   }
+  if (rating) user.ratings[cache.code] = rating;
   if (recommended) {
     user.recommendationsGiven += 1;
     cache.recommendations += 1;
@@ -43,7 +44,7 @@ function publish(entry: Entry, user: User): Outcome {
   if (copy && entry.onDuplicate === 'silent_success') return { id: copy.id };
   if (copy && entry.onDuplicate === 'user_error') return { refusal: MESSAGES.duplicate };
 
-  const refusal = authorRefusal(entry.cache, entry.type, user) ?? quotaRefusal(entry, user);
+  const refusal = authorRefusal(entry.cache, entry.type, user) ?? opinionRefusal(entry, user);
   return refusal ? { refusal } : { id: store(entry, user) };
 }
 
