@@ -1,0 +1,95 @@
+/** Reduces coordinates as people type and paste them to a few plain words. */
+import { withoutInvisibles } from '../text/typed';
+
+/** Thrown with the words to show when text cannot be read without guessing. */
+export class Unreadable extends Error {}
+
+const SPELLINGS: [RegExp, string][] = [
+  [/^GEO:([^;?]*).*$/, '$1'],
+  [/[([]?WGS ?-?84[)\]]?/g, ' '],
+  [/(?<![A-Z])(?:LATITUDE|LAT)(?![A-Z])[".]? ?[:=]?/g, ' LAT '],
+  [/(?<![A-Z])(?:LONGITUDE|LONG|LON|LNG)(?![A-Z])[".]? ?[:=]?/g, ' LON '],
+  [/(?<![A-Z])(?:(N)ORTH|(S)OUTH|(E)AST|(W)EST)(?![A-Z])/g, '$1$2$3$4'],
+  // A caption in front, such as "Stage 2:".
+  [/^(?! ?(?:LAT|LON) )\p{L}{2}[\p{L} ]*\d{0,2} *:/u, ''],
+  [/(\d) ?D ?(\d+) ?M ?([\d.,]+) ?S/g, '$1°$2\'$3"'],
+  [/(\d) ?(?:DEGREES|DEG|\*)/g, '$1°'],
+  [/(\d) ?MIN(?:UTES)?/g, "$1'"],
+  [/(\d) ?SEC(?:ONDS)?/g, '$1"'],
+  [/^[ ([{<"'„«]+|[ )\]}>».,;]+$/g, ''],
+  [/([NSEW°'"]) ?["']$/, '$1'],
+  [/([NSEW])[.:=]/g, '$1 '],
+  [/(\d):(?=\d)/g, '$1 '],
+  // Keyboards put a space after a full stop.
+  [/(\d) ?\. ?(?=\d)/g, '$1.'],
+];
+
+/** These are safe only where hemisphere letters say which way each half goes and where it ends. */
+const LETTERED_SPELLINGS: [RegExp, string][] = [
+  [/(?<![\d.,])(\d{1,3})-(?=\d)/g, '$1 '],
+  [/-(?= |[NSEW])/g, ';'],
+  [/(\d[° ]+\d{1,2}), (?=\d{3}'? ?(?:[NSEW,]|$))/g, '$1.'],
+];
+
+const WORD = /[+-]?\d+(?:[.,]\d+)* ?[°'"]?|\p{L}+|\S/gu;
+
+function withPlainMarks(text: string): string {
+  return withoutInvisibles(text)
+    .replace(/[º˚⁰ᵒ∘]/g, '°')
+    .replace(/[′’‘´`ʹʼ]/g, "'")
+    .replace(/[″”“˝ʺ]|''/g, '"')
+    .replace(/[−‐‑‒–—]/g, '-')
+    .replace(/(?<![\d.,])(\d{1,3})o(?= ?\d)/g, '$1°')
+    .normalize('NFKC')
+    .toUpperCase()
+    .replace(/\s+/g, ' ')
+    .trim()
+    .replace(/^["'„](.*)["']$/, '$1');
+}
+
+const respell = (text: string, spellings: [RegExp, string][]) =>
+  spellings.reduce((result, [pattern, plain]) => result.replace(pattern, plain), text);
+
+/** A comma between digits is a decimal comma, unless a decimal point beside it shows otherwise. */
+function numberWords(word: string): string[] {
+  const parts = word.replace(' ', '').split(',');
+  if (parts.length > 2) {
+    throw new Unreadable(
+      'The commas are ambiguous. Use points for decimals, or put a space between latitude and longitude.',
+    );
+  }
+  if (parts.some((part) => /\..*\./.test(part))) {
+    throw new Unreadable(`“${word.trim()}” has more than one decimal point.`);
+  }
+  return word.includes('.') ? parts.join(' ; ').split(' ') : [parts.join('.')];
+}
+
+function plainWords(word: string): string[] {
+  if (/\d/.test(word)) return numberWords(word);
+  if (/^(?:[NSEW]|LAT|LON)$/.test(word)) return [word];
+  if (/^[,;/|]$/.test(word)) return [';'];
+  if (word === 'O') throw new Unreadable('The letter O is ambiguous. Use E for east, W for west.');
+  if (word === '-') throw ambiguousDash();
+  if (/[\p{L}?_]/u.test(word)) throw lettersLeft(word);
+  throw new Unreadable(`“${word}” does not belong in coordinates.`);
+}
+
+const ambiguousDash = () =>
+  new Unreadable(
+    'The dash is ambiguous. Put a comma between the two, and a minus against its number.',
+  );
+
+export const lettersLeft = (letters: string) =>
+  new Unreadable(
+    `Letters are left in the coordinates: “${letters}”. If it is a puzzle formula, solve it first.`,
+  );
+
+/** Gives hemisphere letters, `LAT`, `LON`, `;` for any separator, and numbers with their marks. */
+export function coordinateWords(typed: string): string[] {
+  let text = respell(withPlainMarks(typed), SPELLINGS);
+  if (/[NS].*[EW]|[EW].*[NS]/.test(text.replace('LON', ''))) {
+    text = respell(text, LETTERED_SPELLINGS);
+  }
+  if (/\d-\d/.test(text)) throw ambiguousDash();
+  return (text.match(WORD) ?? []).flatMap(plainWords);
+}
