@@ -1,0 +1,33 @@
+import { unlessCancelled } from '../async';
+import type { Fix, Stop } from '../services';
+import type { PositionFeed } from './positionFeed';
+
+const PATIENCE_MS = 30_000;
+/** A fix from a few seconds ago may be from before the car stopped. */
+const FRESH_MS = 3_000;
+
+const PROBLEMS = {
+  denied: 'Hollowlog may not use your location. Allow it in the phone’s settings.',
+  off: 'Location is switched off on this phone.',
+  noFix: 'No GPS position came. Move to open sky and try again.',
+};
+
+/** Where the phone is now, or an error that says why it cannot tell. */
+export async function locate(feed: PositionFeed, signal: AbortSignal): Promise<Fix> {
+  const since = Date.now() - FRESH_MS;
+  const stops: Stop[] = [];
+  const found = new Promise<Fix>((resolve, reject) => {
+    const timer = setTimeout(() => reject(new Error(PROBLEMS.noFix)), PATIENCE_MS);
+    // The last refusal may be out of date, so only one from now on counts.
+    feed.store.setState(({ access }) => ({ access: access === 'granted' ? access : 'unknown' }));
+    stops.push(
+      () => clearTimeout(timer),
+      feed.store.subscribe(({ access, fix }) => {
+        if (access === 'denied' || access === 'off') reject(new Error(PROBLEMS[access]));
+        else if (fix && fix.time >= since) resolve(fix);
+      }),
+      feed.follow('good'),
+    );
+  });
+  return unlessCancelled(found, signal).finally(() => stops.forEach((stop) => stop()));
+}
