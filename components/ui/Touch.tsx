@@ -1,0 +1,20 @@
+import type { Ref } from 'react';
+import { Pressable, type PressableProps, type View, type ViewProps } from 'react-native';
+
+export interface TouchProps extends Omit<PressableProps, 'style'> {
+  label: string;
+  style?: ViewProps['style'];
+  ref?: Ref<View>;
+}
+
+/** What every control is built on: it has a role and a label, and shows that it is pressed. */
+export function Touch({ label, style, ...props }: TouchProps) {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      style={({ pressed }) => [style, pressed && { opacity: 0.65 }]}
+      {...props}
+    />
+  );
+}
