@@ -1,0 +1,1 @@
+export { CachesScreen as default } from '@/components/caches/list/CachesScreen';

@@ -1,0 +1,4 @@
+import { CompassScreen } from '@/components/compass/CompassScreen';
+import { withCache } from '@/components/caches/withCache';
+
+export default withCache(CompassScreen);

@@ -1,0 +1,4 @@
+import { EditCacheScreen } from '@/components/caches/manual/EditCacheScreen';
+import { withCache } from '@/components/caches/withCache';
+
+export default withCache(EditCacheScreen);

@@ -1,0 +1,4 @@
+import { CacheScreen } from '@/components/caches/detail/CacheScreen';
+import { withCache } from '@/components/caches/withCache';
+
+export default withCache(CacheScreen);

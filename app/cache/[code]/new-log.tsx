@@ -1,0 +1,4 @@
+import { NewLogScreen } from '@/components/logs/NewLogScreen';
+import { withCache } from '@/components/caches/withCache';
+
+export default withCache(NewLogScreen);

@@ -1,0 +1,1 @@
+export { MyLogsScreen as default } from '@/components/logs/MyLogsScreen';

@@ -1,0 +1,1 @@
+export { ManualCacheScreen as default } from '@/components/caches/manual/ManualCacheScreen';

@@ -1,0 +1,20 @@
+import { router } from 'expo-router';
+
+import { Signpost } from '@/components/ui';
+
+export function NoCaches() {
+  return (
+    <Signpost
+      icon="cube-outline"
+      title="No caches saved – download some"
+      body="Get them while you have a connection. Descriptions, hints and photos then work with no signal."
+      actions={[
+        {
+          label: 'Download caches',
+          icon: 'cloud-download-outline',
+          onPress: () => router.navigate('/download'),
+        },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,100 @@
+import { StatusBar } from 'expo-status-bar';
+import { useState } from 'react';
+import { Modal, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton, Line, Text } from '@/components/ui';
+import type { CacheImage } from '@/lib/images/image';
+import { PALETTES, SPACE } from '@/lib/theme';
+
+import { SavedImage } from './SavedImage';
+import { Zoomable } from './Zoomable';
+
+interface Props {
+  images: CacheImage[];
+  first: CacheImage;
+  onClose: () => void;
+}
+
+export function ImageViewer({ images, first, onClose }: Props) {
+  const { top, bottom } = useSafeAreaInsets();
+  const [{ fileId, fileName, caption }, show] = useState(first);
+  const index = images.findIndex((image) => image.fileId === fileId);
+  const hasMany = images.length > 1;
+
+  const stepButton = (label: string, icon: 'chevron-back' | 'chevron-forward', to?: CacheImage) =>
+    hasMany && (
+      <IconButton
+        kind="night"
+        label={label}
+        icon={icon}
+        disabled={!to}
+        onPress={() => to && show(to)}
+      />
+    );
+
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label="Image viewer"
+      onRequestClose={onClose}
+    >
+      <StatusBar style="light" />
+      <GestureHandlerRootView style={[styles.viewer, { paddingTop: top, paddingBottom: bottom }]}>
+        <Line style={styles.bar}>
+          <Text variant="label" color="onNight" style={styles.words}>
+            {hasMany && `${index + 1} of ${images.length}`}
+          </Text>
+          <IconButton kind="night" label="Close image" icon="close" onPress={onClose} />
+        </Line>
+        <Zoomable key={fileId}>
+          {fileName !== null && <WholeImage fileName={fileName} label={caption || 'Image'} />}
+        </Zoomable>
+        <Line style={styles.bar}>
+          {stepButton('Previous image', 'chevron-back', images[index - 1])}
+          <Text color="onNight" center numberOfLines={4} style={styles.words}>
+            {caption}
+          </Text>
+          {stepButton('Next image', 'chevron-forward', images[index + 1])}
+        </Line>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+/** On white, as on the portal: a puzzle drawn in black on a clear ground would vanish otherwise. */
+function WholeImage(image: { fileName: string; label: string }) {
+  const [room, setRoom] = useState({ width: 0, height: 0 });
+  const [shape, setShape] = useState<number>();
+  const width = Math.min(room.width, room.height * (shape ?? 1));
+  const paper = shape
+    ? { width, height: width / shape, backgroundColor: PALETTES.light.card }
+    : room;
+  return (
+    <View
+      style={styles.room}
+      onLayout={({ nativeEvent: { layout } }) =>
+        setRoom({ width: layout.width, height: layout.height })
+      }
+    >
+      <View style={paper}>
+        <SavedImage
+          {...image}
+          contentFit="contain"
+          allowDownscaling={false}
+          onLoad={({ source }) => setShape(source.width / source.height)}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewer: { flex: 1, backgroundColor: PALETTES.dark.page },
+  bar: { padding: SPACE.lg },
+  words: { flex: 1 },
+  room: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+});
