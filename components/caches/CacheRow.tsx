@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
-import { RowPointer, useDistanceText, type Live } from '@/components/compass/RowPointer';
+import { RowPointer } from '@/components/compass/RowPointer';
+import type { Live } from '@/lib/navigation/hooks';
 import { Icon, Line, Text, Touch } from '@/components/ui';
 import type { TouchProps } from '@/components/ui/Touch';
 import type { CacheSummary } from '@/lib/caches/cache';
@@ -22,14 +23,12 @@ export interface CacheRowProps extends Partial<TouchProps> {
 /** Every row has three single lines, so all rows are equally tall at any text size. */
 export function CacheRow({ cache, live, hasUnsentFind, readiness, ...touch }: CacheRowProps) {
   const styles = useStyles();
-  const distance = useDistanceText(live, cache);
   const found = hasUnsentFind ? 'Found, unsent' : cache.isFound && 'Found';
   const status = cache.status !== 'available' && STATUS_LABELS[cache.status];
   const readyInk = readiness === READY ? 'inkFaint' : 'warningInk';
-  const spoken = [cache.name, cache.code, cache.type, found, status, distance, readiness];
   return (
     <Touch
-      label={spoken.filter(Boolean).join(', ')}
+      label={null}
       onPress={() => router.navigate(`/cache/${cache.code}`)}
       style={styles.row}
       {...touch}
@@ -43,9 +42,9 @@ export function CacheRow({ cache, live, hasUnsentFind, readiness, ...touch }: Ca
           <Text variant="inherit" color="inkSoft" mono>
             {cache.code}
           </Text>
-          {status && <Text variant="tag" color="errorInk">{`  ${status}`}</Text>}
-          {found && <Text variant="tag" color="accentInk">{`  ${found}`}</Text>}
-          {!status && !found && `  ${cache.type}`}
+          {status && <Text variant="tag" color="errorInk">{` · ${status}`}</Text>}
+          {found && <Text variant="tag" color="accentInk">{` · ${found}`}</Text>}
+          {!status && !found && ` · ${cache.type}`}
         </Text>
         <Line gap="xs">
           {readiness !== undefined && (

@@ -7,7 +7,7 @@ export function NoCaches() {
     <Signpost
       icon="cube-outline"
       title="No caches saved – download some"
-      body="Get them while you have a connection. Descriptions, hints and photos then work with no signal."
+      body="Get them at home. Descriptions, hints and photos then work with no signal."
       actions={[
         {
           label: 'Download caches',

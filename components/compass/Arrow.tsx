@@ -27,8 +27,8 @@ const NorthArrow = memo(function NorthArrow({ heading, size, color, testID }: Pr
   return (
     <FacingNorth heading={heading}>
       <Svg width={size} height={size} viewBox="0 0 100 100" testID={testID}>
-        <Path d="M50 2 82 87 50 70 18 87Z" fill={fill} />
-        <Path d="M50 2 82 87 50 70Z" fill="#000" opacity={0.2} />
+        <Path d="M50 1 78 89 50 73 22 89Z" fill={fill} />
+        <Path d="M50 1 78 89 50 73Z" fill="#000" opacity={0.2} />
       </Svg>
     </FacingNorth>
   );

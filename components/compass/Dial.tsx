@@ -10,7 +10,7 @@ import { SPACE } from '@/lib/theme';
 import { Arrow, FacingNorth } from './Arrow';
 import { Rose } from './Rose';
 
-const SIZE = { least: 170, most: 380 };
+const SIZE = { least: 190, roomy: 270, most: 380 };
 
 const INSTEAD_OF_ARROW = {
   search: { icon: 'search', words: 'Start searching' },
@@ -46,14 +46,19 @@ export function Dial({ guidance: { bearing, advice }, heading, isOld }: Props) {
         {instead ? (
           <Column align="center" style={{ width: size * 0.6, paddingHorizontal: SPACE.xs }}>
             <Icon name={instead.icon} size={Math.max(24, size * 0.16)} color="needle" />
-            <Text variant="figure" color="onNight" center maxFontSizeMultiplier={1}>
+            <Text
+              variant={size > SIZE.roomy ? 'sheetTitle' : 'label'}
+              color="onNight"
+              center
+              maxFontSizeMultiplier={1}
+            >
               {instead.words}
             </Text>
           </Column>
         ) : (
           <Arrow
             testID="compass-arrow"
-            size={size * 0.6}
+            size={size * 0.62}
             bearing={bearing}
             heading={heading}
             color={isOld ? 'edge' : 'needle'}

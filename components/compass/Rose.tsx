@@ -19,14 +19,14 @@ const LABELS = ['N', '30', '60', 'E', '120', '150', 'S', '210', '240', 'W', '300
 
 /** The compass card, with north at the top. */
 export const Rose = memo(function Rose({ size }: { size: number }) {
-  const { night, onNight, needle } = usePalette();
+  const { night, onNight } = usePalette();
   return (
     <Svg width={size} height={size} viewBox="-100 -100 200 200">
       <Circle r={100} fill={night} />
       <Circle r={63} fill="#000" opacity={0.3} />
       <Path d={FINE_TICKS} stroke={onNight} strokeWidth={0.6} opacity={0.45} />
       <Path d={BOLD_TICKS} stroke={onNight} strokeWidth={1.3} />
-      <Path d="M0 -97 5 -85H-5Z" fill={needle} />
+      <Path d="M0 -96 4 -85H-4Z" fill={onNight} />
       {LABELS.map((label, index) => {
         const isCardinal = index % 3 === 0;
         return (
@@ -37,7 +37,7 @@ export const Rose = memo(function Rose({ size }: { size: number }) {
             textAnchor="middle"
             fontFamily={FIGURE_FONT}
             fontSize={isCardinal ? 17 : 9}
-            fill={index === 0 ? needle : onNight}
+            fill={onNight}
             opacity={isCardinal ? 1 : 0.7}
           >
             {label}

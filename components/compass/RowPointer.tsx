@@ -1,29 +1,16 @@
-import { memo, useMemo } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Text } from '@/components/ui';
 import type { Point } from '@/contract/listing';
 import { bearingDegrees, distanceMeters } from '@/lib/geo';
-import { useLiveHeading, useLivePosition } from '@/lib/navigation/hooks';
+import type { Live } from '@/lib/navigation/hooks';
 import { formatDistance } from '@/lib/text/format';
 
 import { Arrow } from './Arrow';
 
-/** The position and heading that all of a screen's rows share. */
-export function useLive() {
-  const position = useLivePosition('good');
-  const heading = useLiveHeading();
-  return useMemo(() => ({ position, heading }), [position, heading]);
-}
-
-export type Live = ReturnType<typeof useLive>;
-
-/** A fix that leaves the text as it was renders nothing. */
-export function useDistanceText({ position }: Live, target: Point): string | null {
-  return useStore(position, ({ fix }) => fix && formatDistance(distanceMeters(fix, target)));
-}
-
+/** A fix that changes neither the text nor the whole degrees renders nothing. */
 export const RowPointer = memo(function RowPointer({
   live,
   target,
@@ -31,7 +18,10 @@ export const RowPointer = memo(function RowPointer({
   live: Live;
   target: Point;
 }) {
-  const distance = useDistanceText(live, target);
+  const distance = useStore(
+    live.position,
+    ({ fix }) => fix && formatDistance(distanceMeters(fix, target)),
+  );
   const bearing = useStore(
     live.position,
     ({ fix }) => fix && Math.round(bearingDegrees(fix, target)),

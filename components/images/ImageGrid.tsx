@@ -28,7 +28,7 @@ function Tile({ image, isCovered, onOpen }: TileProps) {
   const ink = fileName ? 'onNight' : 'inkSoft';
   return (
     <Touch
-      label={[caption || 'Image', words].filter(Boolean).join('. ')}
+      label={[words, caption || 'Image'].filter(Boolean).join('. ')}
       onPress={fileName ? onOpen : () => missing.load([image])}
       style={styles.tile}
     >

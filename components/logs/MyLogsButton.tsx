@@ -18,18 +18,17 @@ export function MyLogsButton() {
       onPress={() => router.navigate('/logs')}
       style={styles.pill}
     >
-      {waiting > 0 ? (
+      {waiting === 0 && <Icon name="reader-outline" />}
+      <Text variant="label" maxFontSizeMultiplier={MOST_GROWTH}>
+        My logs
+      </Text>
+      {waiting > 0 && (
         <View style={styles.count}>
           <Text variant="tag" color="onAccent" center maxFontSizeMultiplier={MOST_GROWTH}>
             {waiting}
           </Text>
         </View>
-      ) : (
-        <Icon name="reader-outline" />
       )}
-      <Text variant="label" maxFontSizeMultiplier={MOST_GROWTH}>
-        My logs
-      </Text>
     </Touch>
   );
 }

@@ -27,7 +27,7 @@ export function MyLogsScreen() {
     return (
       <Screen title="My logs">
         <Signpost
-          icon="journal-outline"
+          icon="reader-outline"
           title="No logs yet"
           body="Open a cache, then Logs, then Add log. What you write waits here until you send it."
           actions={[{ label: 'Back to caches', onPress: () => router.dismissTo('/') }]}

@@ -26,7 +26,7 @@ import { OWN_LOOKS } from './logLook';
 const STATES: Record<OwnLog['state'], TagProps> = {
   draft: { label: 'Draft', tone: 'warning', icon: 'time-outline' },
   sending: { label: 'Sending', icon: 'cloud-upload-outline' },
-  sent: { label: 'Sent', tone: 'accent', icon: 'checkmark' },
+  sent: { label: 'Sent', icon: 'checkmark-done' },
   error: { label: 'Error', tone: 'error', icon: 'alert-circle-outline' },
 };
 

@@ -48,7 +48,7 @@ export function CacheMap({ caches, size }: { caches: CacheSummary[]; size: Size 
   const spotPins = useSpotPins({ caches, region, size, selectedCode, select, goTo });
   const surface = {
     goal,
-    pins: fix ? [...spotPins, herePin(fix, isOld)] : spotPins,
+    pins: fix ? [herePin(fix, isOld), ...spotPins] : spotPins,
     onRegionChange: setRegion,
   };
   const selected = selectedCode && caches.find((cache) => cache.code === selectedCode);

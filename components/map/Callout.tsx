@@ -1,5 +1,5 @@
 import { CacheRow } from '@/components/caches/CacheRow';
-import { useLive } from '@/components/compass/RowPointer';
+import { useLive } from '@/lib/navigation/hooks';
 import type { CacheSummary } from '@/lib/caches/cache';
 import { useReadiness } from '@/lib/images/hooks';
 import { describeGap } from '@/lib/images/readiness';

@@ -39,7 +39,7 @@ export function ListRow({ label, detail, icon, color, end, children, onPress, ..
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Touch label={label} accessibilityHint={detail} onPress={onPress} style={styles.row} {...touch}>
+    <Touch label={null} onPress={onPress} style={styles.row} {...touch}>
       {content}
     </Touch>
   );

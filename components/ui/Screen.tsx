@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -26,10 +26,11 @@ export function Screen(props: ScreenProps) {
   const { title, subtitle, isTab, actions, footer, scrolls = true, children } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const [isScrolled, setScrolled] = useState(false);
   const homeBar = isTab ? 0 : insets.bottom;
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
-      <Line style={styles.header}>
+      <Line style={[styles.header, isScrolled && scrolls && styles.ruled]}>
         {!isTab && <IconButton label="Back" icon="chevron-back" onPress={goBack} />}
         <Column fill style={!isTab && styles.besideBack}>
           <Text variant={isTab ? 'title' : 'section'} role="heading" numberOfLines={1}>
@@ -46,6 +47,8 @@ export function Screen(props: ScreenProps) {
       {scrolls ? (
         <ScrollView
           keyboardShouldPersistTaps="handled"
+          onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > SPACE.xs)}
+          scrollEventThrottle={100}
           contentContainerStyle={[styles.content, !footer && { paddingBottom: SPACE.xl + homeBar }]}
         >
           {children}
@@ -66,7 +69,10 @@ const useStyles = themedStyles((colors) => ({
     minHeight: HEIGHT.target + SPACE.xl,
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.page,
   },
+  ruled: { borderBottomColor: colors.line },
   besideBack: { marginLeft: SPACE.xs },
   content: { flexGrow: 1, gap: SPACE.lg, padding: SPACE.lg, paddingTop: SPACE.xs },
   footer: {

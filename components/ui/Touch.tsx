@@ -2,7 +2,8 @@ import type { Ref } from 'react';
 import { Pressable, type PressableProps, type View, type ViewProps } from 'react-native';
 
 export interface TouchProps extends Omit<PressableProps, 'style'> {
-  label: string;
+  /** Null for a row of several texts, which a screen reader then reads as they stand. */
+  label: string | null;
   style?: ViewProps['style'];
   ref?: Ref<View>;
 }
@@ -12,7 +13,7 @@ export function Touch({ label, style, ...props }: TouchProps) {
   return (
     <Pressable
       role="button"
-      aria-label={label}
+      aria-label={label ?? undefined}
       style={({ pressed }) => [style, pressed && { opacity: 0.65 }]}
       {...props}
     />

@@ -1,9 +1,8 @@
 import type { Point } from '@/contract/listing';
-import { nearestFirst } from '@/lib/caches/ordering';
 import { readCache, readSummaries } from '@/lib/caches/readCaches';
 import { targetsOf } from '@/lib/caches/targets';
 import type { Reader } from '@/lib/db/database';
-import { bearingDegrees, distanceMeters } from '@/lib/geo';
+import { bearingDegrees, distanceMeters, nearestFirst } from '@/lib/geo';
 
 import { openDatabase } from '../browser/database';
 import { simulator } from '../browser/simulator';

@@ -11,20 +11,23 @@ export interface Skipped {
 
 const LONGEST_PASTE = 1_000_000;
 const SEPARATORS = /[\s,;|"'`„“”‘’«»()[\]{}<>]+/;
-const LIST_MARKER = /^(?:\d{1,4}\.|[-–—•·*#.:!?/&+]+)$/;
-const LINK = /^(?:https?:\/\/|[\w-]+(?:\.[\w-]+)*(?:\.[a-z]{2,}|:\d+)\/)/i;
+/** Outside a link, these separate codes too. */
+const PUNCTUATION = /[./:!?&+*#•·–—]+/;
+const LIST_MARKER = /^ *(?:\d{1,4}[.)]|-)|(?<= )-(?= )/gm;
+const LINK = /^(?:https?:\/\/|[\w.-]{1,253}(?:\.[a-z]{2,}|:\d+)\/)/i;
 /** A portal link has its code in `wp=`, or as the whole of its path. */
-const CODE_IN_LINK = /[?&](?:wp|waypoint)=(\w+)|^(?:\w+:\/\/)?[^/]+\/(\w+)\/?(?:[?#]|$)/i;
+const CODE_IN_LINK = /[?&](?:wp|waypoint)=(\w+)|^(?:\w+:\/\/)?[^/]+\/(\w+)\/?(?:[?#]|[.!]?$)/i;
 
-function readWord(word: string): string | Skipped {
-  const text = word.replace(/^[-–—•·*#]+|[.:!?*]+$/g, '');
-  if (!LINK.test(text)) {
-    const reason = codeProblem(text.toUpperCase());
-    return reason ? { text, reason } : text.toUpperCase();
-  }
+function readCode(text: string): string | Skipped {
+  const reason = codeProblem(text.toUpperCase());
+  return reason ? { text, reason } : text.toUpperCase();
+}
+
+function readWord(text: string): (string | Skipped)[] {
+  if (!LINK.test(text)) return text.split(PUNCTUATION).filter(Boolean).map(readCode);
   const [, inQuery, inPath] = CODE_IN_LINK.exec(text) ?? [];
-  const code = (inQuery ?? inPath ?? '').toUpperCase();
-  return codeProblem(code) ? { text, reason: 'is a link with no cache code in it' } : code;
+  const code = readCode(inQuery ?? inPath ?? '');
+  return [typeof code === 'string' ? code : { text, reason: 'is a link with no cache code in it' }];
 }
 
 /** Finds the cache codes in whatever was typed or pasted, each once, and names the rest. */
@@ -34,10 +37,8 @@ export function readCodeList(pasted: string): { codes: string[]; skipped: Skippe
   const plain = withoutInvisibles(pasted)
     .normalize('NFKC')
     .replaceAll('&amp;', '&')
-    .replace(/^ *\d{1,4}\)/gm, '');
-  for (const word of plain.split(SEPARATORS)) {
-    if (!word || LIST_MARKER.test(word)) continue;
-    const read = readWord(word);
+    .replace(LIST_MARKER, '');
+  for (const read of plain.split(SEPARATORS).flatMap(readWord)) {
     if (typeof read === 'string') codes.add(read);
     else skipped.set(read.text, read);
   }

@@ -6,9 +6,11 @@ export class Unreadable extends Error {}
 
 const SPELLINGS: [RegExp, string][] = [
   [/^GEO:([^;?]*).*$/, '$1'],
+  // Quoted names and values, as in JSON and GPX.
+  [/"([A-Z]+)"|(?<=[=:] ?)"([-\d.]+)"/g, '$1$2'],
   [/[([]?WGS ?-?84[)\]]?/g, ' '],
-  [/(?<![A-Z])(?:LATITUDE|LAT)(?![A-Z])[".]? ?[:=]?/g, ' LAT '],
-  [/(?<![A-Z])(?:LONGITUDE|LONG|LON|LNG)(?![A-Z])[".]? ?[:=]?/g, ' LON '],
+  [/(?<![A-Z])(?:LATITUDE|LAT)(?![A-Z])\.? ?[:=]?/g, ' LAT '],
+  [/(?<![A-Z])(?:LONGITUDE|LONG|LON|LNG)(?![A-Z])\.? ?[:=]?/g, ' LON '],
   [/(?<![A-Z])(?:(N)ORTH|(S)OUTH|(E)AST|(W)EST)(?![A-Z])/g, '$1$2$3$4'],
   // A caption in front, such as "Stage 2:".
   [/^(?! ?(?:LAT|LON) )\p{L}{2}[\p{L} ]*\d{0,2} *:/u, ''],
@@ -31,6 +33,7 @@ const LETTERED_SPELLINGS: [RegExp, string][] = [
   [/(\d[° ]+\d{1,2}), (?=\d{3}'? ?(?:[NSEW,]|$))/g, '$1.'],
 ];
 
+const AXIS_WORD = /^(?:[NSEW]|LAT|LON)$/;
 const WORD = /[+-]?\d+(?:[.,]\d+)* ?[°'"]?|\p{L}+|\S/gu;
 
 function withPlainMarks(text: string): string {
@@ -66,11 +69,9 @@ function numberWords(word: string): string[] {
 
 function plainWords(word: string): string[] {
   if (/\d/.test(word)) return numberWords(word);
-  if (/^(?:[NSEW]|LAT|LON)$/.test(word)) return [word];
+  if (AXIS_WORD.test(word)) return [word];
   if (/^[,;/|]$/.test(word)) return [';'];
-  if (word === 'O') throw new Unreadable('The letter O is ambiguous. Use E for east, W for west.');
   if (word === '-') throw ambiguousDash();
-  if (/[\p{L}?_]/u.test(word)) throw lettersLeft(word);
   throw new Unreadable(`“${word}” does not belong in coordinates.`);
 }
 
@@ -90,6 +91,11 @@ export function coordinateWords(typed: string): string[] {
   if (/[NS].*[EW]|[EW].*[NS]/.test(text.replace('LON', ''))) {
     text = respell(text, LETTERED_SPELLINGS);
   }
+  const words = text.match(WORD) ?? [];
+  const letters = words.find((word) => /[\p{L}?_]/u.test(word) && !AXIS_WORD.test(word));
+  if (letters === 'O')
+    throw new Unreadable('The letter O is ambiguous. Use E for east, W for west.');
+  if (letters) throw lettersLeft(letters);
   if (/\d-\d/.test(text)) throw ambiguousDash();
-  return (text.match(WORD) ?? []).flatMap(plainWords);
+  return words.flatMap(plainWords);
 }

@@ -23,3 +23,17 @@ export function bearingDegrees(from: Point, to: Point): number {
     Math.cos(fromLat) * Math.sin(toLat) - Math.sin(fromLat) * Math.cos(toLat) * Math.cos(lonGap);
   return normalizeDegrees(toDegrees(Math.atan2(east, north)));
 }
+
+/**
+ * Packs each distance, in decimetres, with its index into one number. A typed array sorts those
+ * natively, where a comparison function would be called some sixty thousand times for 5,000 caches.
+ */
+export function nearestFirst<Item extends Point>(items: Item[], from: Point): Item[] {
+  const keys = new Float64Array(items.length);
+  items.forEach((item, index) => {
+    keys[index] = Math.round(distanceMeters(from, item) * 10) * items.length + index;
+  });
+  const sorted: Item[] = [];
+  keys.sort().forEach((key) => sorted.push(items[key % items.length] as Item));
+  return sorted;
+}

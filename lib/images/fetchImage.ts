@@ -47,7 +47,10 @@ async function judge(response: Response, onBytes: () => void): Promise<Fetched> 
 
 async function attempt(fetch: Services['fetchImage'], url: string, signal: AbortSignal) {
   const request = new AbortController();
-  const abort = () => request.abort();
+  const abort = () => {
+    clearTimeout(silence);
+    request.abort();
+  };
   let silence = setTimeout(abort, SILENCE_MS);
   const keepWaiting = () => {
     clearTimeout(silence);

@@ -1,7 +1,7 @@
 /** The images still to be fetched. They are rows, so the queue survives a restart. */
 import type { Point } from '@/contract/listing';
 
-import { nearestFirst } from '../caches/ordering';
+import { nearestFirst } from '../geo';
 import { LIST, type Database, type Reader } from '../db/database';
 import type { ImageJob } from './lanes';
 

@@ -1,8 +1,9 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { AppState } from 'react-native';
 import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
 import { createStore, useStore } from 'zustand';
+import { shallow } from 'zustand/shallow';
 
 import { useRuntime } from '../runtimeContext';
 import type { Stop } from '../services';
@@ -37,7 +38,9 @@ export function useLivePosition(accuracy: Accuracy): PositionStore {
   const [store] = useState(() => createStore(position.store.getState));
   useWhileSeen(
     useCallback(() => {
-      const unsubscribe = position.store.subscribe((state) => store.setState(state));
+      const unsubscribe = position.store.subscribe((state) => {
+        if (!shallow(state, store.getState())) store.setState(state);
+      });
       const stop = position.follow(accuracy);
       return () => {
         unsubscribe();
@@ -78,3 +81,12 @@ export function useLiveHeading() {
 export function useHeadingState<Part>(select: (state: HeadingState) => Part): Part {
   return useStore(useRuntime().heading.store, select);
 }
+
+/** The position and heading that all of a screen's rows share. */
+export function useLive() {
+  const position = useLivePosition('good');
+  const heading = useLiveHeading();
+  return useMemo(() => ({ position, heading }), [position, heading]);
+}
+
+export type Live = ReturnType<typeof useLive>;

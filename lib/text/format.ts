@@ -10,7 +10,7 @@ export function plural(count: number, noun: string): string {
 }
 
 export function formatBytes(bytes: number): string {
-  if (bytes < 999_500) return `${Math.ceil(bytes / 1e3)} KB`;
+  if (bytes < 999_500) return `${Math.round(bytes / 1e3)} KB`;
   if (bytes < 999_500_000) return `${(bytes / 1e6).toFixed(bytes < 9_950_000 ? 1 : 0)} MB`;
   return `${(bytes / 1e9).toFixed(1)} GB`;
 }

@@ -7,13 +7,20 @@ import { STATUS_LABELS } from '../cacheLook';
 import { TypeBadge } from '../TypeBadge';
 import type { CacheProps } from '../withCache';
 
+/** A longer name is set in the condensed face. */
+const LONG_NAME = 40;
+
 export function CacheHeading({ cache }: CacheProps) {
   const readiness = useReadiness();
   const hasUnsentFind = useCodesWithUnsentFind().has(cache.code);
   const isFound = cache.isFound || hasUnsentFind;
   return (
     <Column gap="md">
-      <Text variant="title" role="heading" selectable>
+      <Text
+        variant={cache.name.length > LONG_NAME ? 'sheetTitle' : 'title'}
+        role="heading"
+        selectable
+      >
         {cache.name}
       </Text>
       <Line gap="md">

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 
-import { useLive } from '@/components/compass/RowPointer';
+import { useLive } from '@/lib/navigation/hooks';
 import { DownloadStatus } from '@/components/download/DownloadStatus';
 import { ImageGrid } from '@/components/images/ImageGrid';
 import { PortalLogs } from '@/components/logs/PortalLogs';

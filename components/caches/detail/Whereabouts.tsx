@@ -3,7 +3,8 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Arrow } from '@/components/compass/Arrow';
-import { RowPointer, type Live } from '@/components/compass/RowPointer';
+import { RowPointer } from '@/components/compass/RowPointer';
+import type { Live } from '@/lib/navigation/hooks';
 import { TargetRow } from '@/components/compass/TargetRow';
 import { useLocationHelp } from '@/components/compass/useLocationHelp';
 import { Card, Column, Line, Rows, Section, Text } from '@/components/ui';

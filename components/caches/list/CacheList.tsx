@@ -1,10 +1,11 @@
 import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { FlatList, StyleSheet, type LayoutChangeEvent, type ListRenderItem } from 'react-native';
 
-import { useLive } from '@/components/compass/RowPointer';
+import { useLive } from '@/lib/navigation/hooks';
 import { Signpost } from '@/components/ui';
 import type { CacheSummary } from '@/lib/caches/cache';
-import { byName, matching, nearestFirst } from '@/lib/caches/ordering';
+import { byName, matching } from '@/lib/caches/ordering';
+import { nearestFirst } from '@/lib/geo';
 import { useReadiness } from '@/lib/images/hooks';
 import { describeGap } from '@/lib/images/readiness';
 import { useCodesWithUnsentFind } from '@/lib/logs/hooks';
