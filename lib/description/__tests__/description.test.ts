@@ -1,0 +1,57 @@
+import { PALETTES } from '@/lib/theme/tokens';
+import { image } from '@/test/support/listings';
+
+import { descriptionBody, embedImages, linkedImageId } from '../descriptionBody';
+import { descriptionPage } from '../descriptionPage';
+
+const files = { base64: async () => 'QUJD' };
+const saved = (fileId, url, traits) =>
+  image(url, { fileId, fileName: `${fileId}.png`, bytes: 3, ...traits });
+
+async function bodyOf(html, images) {
+  return descriptionBody(html, images, await embedImages(files, html, images), () => 'Not <here>');
+}
+
+test('a saved picture is embedded, and opens the viewer unless the owner linked it', async () => {
+  const picture = '<img src="https://a.example/a.jpg?x=1&amp;y=$2" alt="plan" />';
+  const embedded = '<img src="data:image/png;base64,QUJD" alt="plan" />';
+  const body = await bodyOf(`${picture}<a href="https://b.example/">${picture}</a>`, [
+    saved(7, 'https://a.example/a.jpg?x=1&y=$2'),
+  ]);
+  expect(body).toBe(
+    `<a href="#image-7" aria-label="Open image">${embedded}</a><a href="https://b.example/">${embedded}</a>`,
+  );
+  expect([linkedImageId('#image-7'), linkedImageId('https://b.example/#image-7')]).toEqual([
+    7,
+    undefined,
+  ]);
+});
+
+test.each([
+  [{ fileName: null }, 'Not &lt;here&gt;'],
+  [{ isSpoiler: true }, 'Spoiler. Tap to show'],
+  [{ bytes: 20_000_000 }, 'Large image. Tap to open'],
+])('an image with %j becomes words to tap', async (traits, words) => {
+  const body = await bodyOf('<img src="https://a.example/a" />', [
+    saved(1, 'https://a.example/a', traits),
+  ]);
+  expect(body).toBe(`<a class="placeholder" href="#image-1">${words}</a>`);
+});
+
+test('no remote address is left, even of an image that the cache does not list', async () => {
+  const inline = '<img src="data:image/gif;base64,R0lG" />';
+  expect(await bodyOf(`<img src="https://a.example/a" />${inline}`, [])).toBe(inline);
+});
+
+test.each([
+  ['<p>color: red</p>', 'dark'],
+  ['<p style="text-align:center">a</p>', 'dark'],
+  ['<p style="font-weight:bold;color:#000">a</p>', 'light'],
+  ['<p style="background:#fff">a</p>', 'light'],
+  ['<font color="navy">a</font>', 'light'],
+  ['<td bgcolor="#eee">a</td>', 'light'],
+])('in dark mode, %s is set in the %s palette', (body, palette) => {
+  expect(descriptionPage(body, PALETTES.dark, 1)).toContain(
+    `anywhere; color: ${PALETTES[palette].ink}`,
+  );
+});
