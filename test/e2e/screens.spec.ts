@@ -1,0 +1,41 @@
+import { source as axeSource } from 'axe-core';
+
+import { scratch } from '../../dev/stack/paths';
+import { expect, test } from './fixtures';
+import { tour } from './tour';
+
+async function seriousFindings(page) {
+  await page.evaluate(axeSource);
+  // Screens that the navigator has hidden stay in the page, and are not what is being looked at.
+  const { violations } = await page.evaluate(() =>
+    globalThis.axe.run(
+      { exclude: ['[aria-hidden=true]'] },
+      { iframes: false, resultTypes: ['violations'] },
+    ),
+  );
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
+}
+
+const LOOKS = [
+  { colorScheme: 'light', viewport: { width: 390, height: 844 } },
+  { colorScheme: 'dark', viewport: { width: 320, height: 640 } },
+];
+
+for (const look of LOOKS) {
+  const name = `${look.colorScheme}-${look.viewport.width}`;
+  test.describe(name, () => {
+    test.use(look);
+    test('axe finds nothing serious on any screen', async ({ app, page }) => {
+      test.slow();
+      await tour(app, async (stop) => {
+        await page.screenshot({
+          path: scratch('screens', name, `${stop}.png`),
+          animations: 'disabled',
+        });
+        expect.soft(await seriousFindings(page), stop).toEqual([]);
+      });
+    });
+  });
+}
