@@ -3,8 +3,8 @@ import path from 'node:path';
 
 import { chromium } from '@playwright/test';
 
-import { PALETTES } from '../lib/theme/tokens';
 import { chromiumPath } from './stack/chromium';
+import { PALETTES } from '../lib/theme/tokens';
 
 const { accent, night, needle } = PALETTES.light;
 const BARK = '#4A2A1A';

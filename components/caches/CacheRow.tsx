@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { RowPointer } from '@/components/compass/RowPointer';
-import type { Live } from '@/lib/navigation/hooks';
 import { Icon, Line, Text, Touch } from '@/components/ui';
 import type { TouchProps } from '@/components/ui/Touch';
 import type { CacheSummary } from '@/lib/caches/cache';
 import { READY } from '@/lib/images/readiness';
+import type { Live } from '@/lib/navigation/hooks';
 import { RADIUS, SPACE, themedStyles } from '@/lib/theme';
 
 import { STATUS_LABELS } from './cacheLook';

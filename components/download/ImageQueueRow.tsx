@@ -1,5 +1,5 @@
-import { Column, IconButton, Line, Notice, Text } from '@/components/ui';
 import { useChangeSettings } from '@/components/settings/useChangeSettings';
+import { Column, IconButton, Line, Notice, Text } from '@/components/ui';
 import { useImageQueue } from '@/lib/images/hooks';
 import { useSetting } from '@/lib/settings/useSetting';
 import { formatCount } from '@/lib/text/format';

@@ -1,6 +1,5 @@
-import type { SyntheticEvent } from 'react';
-
 import type { HtmlViewProps } from '@/lib/services';
+import type { SyntheticEvent } from 'react';
 
 export function HtmlView({ html, label, height, onContentHeight, onLink }: HtmlViewProps) {
   function connect({

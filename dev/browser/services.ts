@@ -1,13 +1,11 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { browserLocalPersistence } from 'firebase/auth';
-
 import { browser } from '@/lib/device/browser';
 import { languages } from '@/lib/device/languages';
 import { createCloudPortal, startFirebase } from '@/lib/portal/cloudPortal';
 import type { KeyValueStore, Services } from '@/lib/services';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { browserLocalPersistence } from 'firebase/auth';
 
 import { EMULATED_PROJECT, onEmulators } from '../emulatedFirebase';
-import { LOOPBACK, portsFrom } from '../stack/ports';
 import { openDatabase } from './database';
 import { DatePicker } from './DatePicker';
 import { imageFiles } from './files';
@@ -15,6 +13,7 @@ import { HtmlView } from './HtmlView';
 import { location } from './location';
 import { accelerometer, magnetometer } from './motion';
 import { obeyAirplaneMode, watchOnline } from './network';
+import { LOOPBACK, portsFrom } from '../stack/ports';
 
 /** A browser has no keychain. */
 const secrets: KeyValueStore = {

@@ -1,7 +1,6 @@
+import type { Point } from '@/contract/listing';
 import { persist } from 'zustand/middleware';
 import { createStore } from 'zustand/vanilla';
-
-import type { Point } from '@/contract/listing';
 
 import { START_POINT } from '../portal/samples/guide';
 

@@ -1,3 +1,4 @@
+import { PLACES } from './places';
 import {
   htmlReply,
   jsonReply,
@@ -9,7 +10,6 @@ import {
 } from '../portal/http';
 import { listen, type RunningServer } from '../portal/listen';
 import { fold } from '../portal/text';
-import { PLACES } from './places';
 
 const DEFAULT_LIMIT = 10;
 

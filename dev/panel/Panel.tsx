@@ -1,14 +1,13 @@
+import type { Point } from '@/contract/listing';
+import { formatCoordinates } from '@/lib/geo';
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 
-import type { Point } from '@/contract/listing';
-import { formatCoordinates } from '@/lib/geo';
-
+import { approach, findGoal, travel } from './travel';
 import { simulator, type World } from '../browser/simulator';
 import { TEST_LOGINS } from '../portal/logins';
 import { SAMPLE_CODES, START_POINT } from '../portal/samples/guide';
-import { approach, findGoal, travel } from './travel';
 
 /** As in frame.css. */
 const DESKTOP_WIDTH = 760;

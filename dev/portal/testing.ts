@@ -1,6 +1,8 @@
 /** For the portal's own tests. A published library signs, so the portal is not its own judge. */
 import { createHmac } from 'node:crypto';
+
 import OAuth from 'oauth-1.0a';
+
 import { answerConsent } from './consent';
 import { portalControl } from './control';
 import { withQuery } from './http';

@@ -1,12 +1,12 @@
+import { LOOPBACK, type Ports } from './ports';
+import { SetupProblem } from './preflight';
+import type { Cleanup } from './program';
+import { startRelay } from './relay';
 import { CALLBACK_PATH } from '../../lib/session/callback';
 import { startEmulators } from '../../test/emulators/start';
 import { startGeocoder } from '../geocoder/server';
 import { CONSUMER } from '../portal/logins';
 import { startPortal } from '../portal/server';
-import { LOOPBACK, type Ports } from './ports';
-import { SetupProblem } from './preflight';
-import type { Cleanup } from './program';
-import { startRelay } from './relay';
 
 export const PORTAL_SETTINGS = ['OKAPI_URL', 'OKAPI_CONSUMER_KEY', 'OKAPI_CONSUMER_SECRET'];
 

@@ -1,8 +1,8 @@
 import type { IncomingMessage, ServerResponse } from 'node:http';
 import { pipeline } from 'node:stream/promises';
 
-import { listen } from '../portal/listen';
 import { LOOPBACK } from './ports';
+import { listen } from '../portal/listen';
 
 async function relay(request: IncomingMessage, response: ServerResponse, origin: string) {
   const url = new URL(request.url ?? '', origin).searchParams.get('url') ?? '';

@@ -1,6 +1,5 @@
-import type { z } from 'zod';
-
 import { Failure } from '@/contract/failure';
+import type { z } from 'zod';
 
 export interface Reply {
   status: number;

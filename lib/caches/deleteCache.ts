@@ -1,10 +1,10 @@
+import { isManual } from './cache';
+import { readPrivateNote } from './marks';
 import type { Reader } from '../db/database';
 import { isUnsent } from '../logs/ownLog';
 import { readOwnLogs } from '../logs/ownLogs';
 import type { Runtime } from '../runtime';
 import { plural } from '../text/format';
-import { isManual } from './cache';
-import { readPrivateNote } from './marks';
 
 /** What deleting the cache would take away, and what it would leave. */
 export async function deletionWarning(db: Reader, code: string): Promise<string> {

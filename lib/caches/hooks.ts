@@ -1,6 +1,6 @@
-import { useStored } from '../db/useStored';
 import { readPrivateNote } from './marks';
 import { readCache, readSummaries } from './readCaches';
+import { useStored } from '../db/useStored';
 
 export const useCacheSummaries = () =>
   useStored({ key: ['summaries'], topics: ['caches'], read: readSummaries });

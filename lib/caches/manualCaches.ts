@@ -1,8 +1,8 @@
 import type { Point } from '@/contract/listing';
 import { MANUAL_CODE_PREFIX } from '@/contract/rules';
 
-import { upsertRows, type Database, type Transaction } from '../db/database';
 import { PARKING_TYPE } from './cache';
+import { upsertRows, type Database, type Transaction } from '../db/database';
 
 export const MANUAL_TYPES = [PARKING_TYPE, 'Traditional', 'Multi', 'Quiz', 'Virtual', 'Other'];
 

@@ -1,5 +1,5 @@
-import { fold, tidyLine } from '../text/typed';
 import type { CacheSummary } from './cache';
+import { fold, tidyLine } from '../text/typed';
 
 export function byName(caches: CacheSummary[], languages: string[]): CacheSummary[] {
   const { compare } = new Intl.Collator(languages, { numeric: true });

@@ -1,7 +1,7 @@
 import type { CacheStatus, PortalLog, Waypoint } from '@/contract/listing';
 
-import type { Reader } from '../db/database';
 import type { CacheSummary, SavedCache } from './cache';
+import type { Reader } from '../db/database';
 
 const FOUND_CODES = `
   SELECT code FROM own_marks WHERE is_found UNION SELECT code FROM portal_marks WHERE is_found`;

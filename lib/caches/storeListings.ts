@@ -1,8 +1,8 @@
 import type { Listing } from '@/contract/listing';
 
+import { storePortalMarks } from './marks';
 import { insertRows, LIST, upsertRows, type Row, type Transaction } from '../db/database';
 import { storeImageLists } from '../images/imageLists';
-import { storePortalMarks } from './marks';
 
 const summaryRow = (listing: Listing, time: number): Row => ({
   code: listing.code,

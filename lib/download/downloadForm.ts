@@ -4,12 +4,12 @@ import { namePatternProblem } from '@/contract/rules';
 
 import type { CacheSummary } from '../caches/cache';
 import { requirePoint } from '../geo';
+import { readCodeList, type Skipped } from './codeList';
+import { download, type DownloadControl, type DownloadResult } from './download';
 import { locate } from '../navigation/locate';
 import { retrying } from '../portal/retrying';
 import type { Runtime } from '../runtime';
 import { tidyLine, typedNumber } from '../text/typed';
-import { readCodeList, type Skipped } from './codeList';
-import { download, type DownloadControl, type DownloadResult } from './download';
 
 export interface DownloadForm {
   mode: 'codes' | 'name' | 'nearby' | 'watchlist';

@@ -1,8 +1,8 @@
 /** The images still to be fetched. They are rows, so the queue survives a restart. */
 import type { Point } from '@/contract/listing';
 
-import { nearestFirst } from '../geo';
 import { LIST, type Database, type Reader } from '../db/database';
+import { nearestFirst } from '../geo';
 import type { ImageJob } from './lanes';
 
 export async function readBacklog(

@@ -1,8 +1,8 @@
 /** Which images each cache has. */
 import type { Listing } from '@/contract/listing';
 
-import { insertRows, LIST, type Reader, type Transaction } from '../db/database';
 import type { CacheImage } from './image';
+import { insertRows, LIST, type Reader, type Transaction } from '../db/database';
 
 const IS_ON_DISK = `(SELECT state FROM image_files WHERE url = cache_images.url) = 'downloaded'`;
 

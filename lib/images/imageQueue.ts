@@ -6,10 +6,10 @@ import type { Point } from '@/contract/listing';
 import { createQueue } from '../async';
 import type { Database } from '../db/database';
 import type { Services } from '../services';
-import type { SettingsKeeper } from '../settings/settings';
 import { readBacklog, requestImages, retryUnreachable } from './imageBacklog';
 import { createImageFetcher } from './imageFetcher';
 import { checkFiles, removeStrays, removeUnused, shelve } from './imageShelf';
+import type { SettingsKeeper } from '../settings/settings';
 
 export interface ImageQueueState {
   /** The rows have been checked against the disk since the app started. */

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 
-import { useStored } from '../db/useStored';
 import { isUnsentFind } from './ownLog';
 import { readOwnLogs } from './ownLogs';
+import { useStored } from '../db/useStored';
 
 export const useOwnLogs = () =>
   useStored({ key: ['ownLogs'], topics: ['logs'], read: readOwnLogs });

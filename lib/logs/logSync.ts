@@ -4,12 +4,12 @@ import type { LogOutcome, LogSubmission } from '@/contract/calls';
 import { failedWith, type FailureKind } from '@/contract/failure';
 
 import { Cancelled, stopIfCancelled, type Jobs } from '../async';
+import { addsToFindCount, type OwnLog } from './ownLog';
+import { beginSending, recordFailure, recordOutcome } from './sendStates';
 import type { Database } from '../db/database';
 import { retrying } from '../portal/retrying';
 import type { Session } from '../session/session';
 import { reasonOf } from '../text/errors';
-import { addsToFindCount, type OwnLog } from './ownLog';
-import { beginSending, recordFailure, recordOutcome } from './sendStates';
 
 export interface SyncResult {
   sent: number;

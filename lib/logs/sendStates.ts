@@ -1,10 +1,10 @@
 /** The steps of a log's way to the portal: draft, sending, then sent or error. */
 import type { LogOutcome } from '@/contract/calls';
 
-import { markFindSent } from '../caches/marks';
-import type { Database } from '../db/database';
 import { isUnsent, type OwnLog } from './ownLog';
 import { readOwnLog } from './ownLogs';
+import { markFindSent } from '../caches/marks';
+import type { Database } from '../db/database';
 
 /** Locks the log before it leaves, and gives it as it was. Nothing if it is gone or sent. */
 export function beginSending(db: Database, id: string): Promise<OwnLog | undefined> {

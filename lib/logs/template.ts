@@ -1,8 +1,8 @@
 import type { Account } from '@/contract/calls';
 import type { Day } from '@/contract/listing';
 
-import { formatDay, formatTime } from '../text/days';
 import { addsToFindCount, isByAnother, isUnsent, type OwnLog } from './ownLog';
+import { formatDay, formatTime } from '../text/days';
 
 export function fillTemplate(template: string, facts: { day: Day; now: Date; count: number }) {
   const values: Record<string, string> = {

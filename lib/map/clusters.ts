@@ -2,8 +2,8 @@ import Supercluster from 'supercluster';
 
 import type { Point } from '@/contract/listing';
 
-import type { CacheSummary } from '../caches/cache';
 import { boundsOf, ZOOM, type Region, type Size } from './camera';
+import type { CacheSummary } from '../caches/cache';
 
 export type Spot =
   | { kind: 'cache'; point: Point; cache: CacheSummary }

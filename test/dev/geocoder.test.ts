@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
+
 import { startGeocoder } from '../../dev/geocoder/server';
 import type { RunningServer } from '../../dev/portal/listen';
 import { bodyOf, type Values } from '../../dev/portal/testing';

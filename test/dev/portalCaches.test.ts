@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
+
 import { loginOf } from '../../dev/portal/logins';
 import { START_POINT } from '../../dev/portal/samples/guide';
 import {

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
+
 import { startPortal } from '../../dev/portal/server';
 import { failureOf, startTestPortal, type TestPortal } from '../../dev/portal/testing';
 

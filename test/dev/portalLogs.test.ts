@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
+
 import type { UserFields } from '../../dev/portal/control';
 import {
   bodyOf,

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
+
 import { answerConsent } from '../../dev/portal/consent';
 import { CONSUMER, loginOf } from '../../dev/portal/logins';
 import {

@@ -1,6 +1,6 @@
-import { START_POINT } from '../../dev/portal/samples/guide';
 import { metersIn } from './app';
 import { expect, newUser, portal, test } from './fixtures';
+import { START_POINT } from '../../dev/portal/samples/guide';
 
 const ALL_ROWS_IN_VIEW = { width: 390, height: 2400 };
 

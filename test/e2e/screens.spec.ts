@@ -1,8 +1,8 @@
 import { source as axeSource } from 'axe-core';
 
-import { scratch } from '../../dev/stack/paths';
 import { expect, test } from './fixtures';
 import { tour } from './tour';
+import { scratch } from '../../dev/stack/paths';
 
 async function seriousFindings(page) {
   await page.evaluate(axeSource);

@@ -4,11 +4,11 @@ import { test } from 'node:test';
 
 import { initializeApp } from 'firebase-admin/app';
 
+import { callbackUrl, consent, LOG_FILE, newGuest, signInAs } from './client';
 import { CONSUMER } from '../../dev/portal/logins';
 import { expiringIn, ownDocument } from '../../functions/src/accounts/documents';
 import { draft } from '../support/listings';
 import { newUser, portal } from '../support/portal';
-import { callbackUrl, consent, LOG_FILE, newGuest, signInAs } from './client';
 
 initializeApp();
 

@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
+import { callerWith, newGuest } from './client';
 import { LIMITS } from '../../contract/limits';
 import * as functions from '../../functions/src';
 import { ownDocument } from '../../functions/src/accounts/documents';
 import { findPlace } from '../../functions/src/geocoder/nominatim';
 import { siteUrl } from '../../functions/src/okapi/client';
 import { codeOf, draft } from '../support/listings';
-import { callerWith, newGuest } from './client';
 
 const NEARBY = { lat: 52, lon: 21, radiusKm: 1, limit: 10 };
 const BAD_INPUTS = {

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { newUser, portal, PORTAL_URL } from '../support/portal';
 import { newGuest, signInAs } from './client';
+import { newUser, portal, PORTAL_URL } from '../support/portal';
 
 const codesIn = ({ caches, remaining }) => [...caches.map(({ code }) => code), ...remaining];
 const asGuest = async (name, input) => (await newGuest()).call(name, input);

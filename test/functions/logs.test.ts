@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { signInAs } from './client';
 import { draft } from '../support/listings';
 import { newUser, portal } from '../support/portal';
-import { signInAs } from './client';
 
 async function logger() {
   const user = await newUser({ recommendationsLeft: 0 });

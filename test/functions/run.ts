@@ -1,12 +1,12 @@
 import { appendFileSync, mkdirSync, writeFileSync } from 'node:fs';
 
+import { LOG_FILE } from './client';
 import { startBackend } from '../../dev/stack/backend';
 import { scratch } from '../../dev/stack/paths';
 import { testPorts } from '../../dev/stack/ports';
 import { preflight } from '../../dev/stack/preflight';
 import { supervise } from '../../dev/stack/supervise';
 import { runNodeTests } from '../support/nodeTests';
-import { LOG_FILE } from './client';
 
 supervise(async (cleanup) => {
   const ports = testPorts();

@@ -4,12 +4,12 @@ import { initializeApp } from 'firebase/app';
 import { getAuth } from 'firebase/auth';
 import { getFunctions } from 'firebase/functions';
 
+import { createPhone } from './phone';
 import { FUNCTIONS_REGION } from '../../contract/calls';
 import { EMULATED_PROJECT, onEmulators } from '../../dev/emulatedFirebase';
 import { answerConsent } from '../../dev/portal/consent';
 import { LOOPBACK, testPorts } from '../../dev/stack/ports';
 import { createCloudPortal } from '../../lib/portal/cloudPortal';
-import { createPhone } from './phone';
 
 export const CALLBACK_URL = `http://localhost:${testPorts().app}/oauth`;
 

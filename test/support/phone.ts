@@ -2,12 +2,12 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { download } from '../../lib/download/download';
-import { startRuntime } from '../../lib/runtime';
 import { pictureAt } from './listings';
 import { scriptedPortal } from './scriptedPortal';
 import { fakeLocation, fakeSensor } from './sensors';
 import { filesIn, memoryStore, sqliteAt } from './storage';
+import { download } from '../../lib/download/download';
+import { startRuntime } from '../../lib/runtime';
 
 export const never = () => new Promise(() => {});
 

@@ -2,8 +2,8 @@ import { act, cleanup, configure, fireEvent, render, screen } from '@testing-lib
 import { router } from 'expo-router';
 import { AppState, Platform, View } from 'react-native';
 
-import { App } from '../../App';
 import { createPhone } from './phone';
+import { App } from '../../App';
 
 export { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 

@@ -1,4 +1,4 @@
-import { CompassScreen } from '@/components/compass/CompassScreen';
 import { withCache } from '@/components/caches/withCache';
+import { CompassScreen } from '@/components/compass/CompassScreen';
 
 export default withCache(CompassScreen);

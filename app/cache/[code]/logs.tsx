@@ -1,4 +1,4 @@
-import { CacheLogsScreen } from '@/components/logs/CacheLogsScreen';
 import { withCache } from '@/components/caches/withCache';
+import { CacheLogsScreen } from '@/components/logs/CacheLogsScreen';
 
 export default withCache(CacheLogsScreen);

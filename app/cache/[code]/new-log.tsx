@@ -1,4 +1,4 @@
-import { NewLogScreen } from '@/components/logs/NewLogScreen';
 import { withCache } from '@/components/caches/withCache';
+import { NewLogScreen } from '@/components/logs/NewLogScreen';
 
 export default withCache(NewLogScreen);

@@ -1,7 +1,7 @@
 import { Column, FigureTiles, Line, Tag, Text } from '@/components/ui';
-import { useCodesWithUnsentFind } from '@/lib/logs/hooks';
 import { useReadiness } from '@/lib/images/hooks';
 import { READY } from '@/lib/images/readiness';
+import { useCodesWithUnsentFind } from '@/lib/logs/hooks';
 
 import { STATUS_LABELS } from '../cacheLook';
 import { TypeBadge } from '../TypeBadge';

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 
-import { useLive } from '@/lib/navigation/hooks';
 import { DownloadStatus } from '@/components/download/DownloadStatus';
 import { ImageGrid } from '@/components/images/ImageGrid';
 import { PortalLogs } from '@/components/logs/PortalLogs';
@@ -10,6 +9,7 @@ import { isManual } from '@/lib/caches/cache';
 import { download } from '@/lib/download/download';
 import { useDownload } from '@/lib/download/useDownload';
 import { useCacheImages } from '@/lib/images/hooks';
+import { useLive } from '@/lib/navigation/hooks';
 import { useRuntime } from '@/lib/runtimeContext';
 
 import type { CacheProps } from '../withCache';

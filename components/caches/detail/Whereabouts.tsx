@@ -4,13 +4,13 @@ import { useStore } from 'zustand';
 
 import { Arrow } from '@/components/compass/Arrow';
 import { RowPointer } from '@/components/compass/RowPointer';
-import type { Live } from '@/lib/navigation/hooks';
 import { TargetRow } from '@/components/compass/TargetRow';
 import { useLocationHelp } from '@/components/compass/useLocationHelp';
 import { Card, Column, Line, Rows, Section, Text } from '@/components/ui';
 import { LISTED_TARGET, targetsOf } from '@/lib/caches/targets';
 import { formatCoordinates } from '@/lib/geo';
 import { guide } from '@/lib/navigation/guidance';
+import type { Live } from '@/lib/navigation/hooks';
 import { useSetting } from '@/lib/settings/useSetting';
 import { formatBearing, formatDistance } from '@/lib/text/format';
 import { RADIUS, SPACE, themedStyles } from '@/lib/theme';

@@ -1,7 +1,6 @@
 import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { FlatList, StyleSheet, type LayoutChangeEvent, type ListRenderItem } from 'react-native';
 
-import { useLive } from '@/lib/navigation/hooks';
 import { Signpost } from '@/components/ui';
 import type { CacheSummary } from '@/lib/caches/cache';
 import { byName, matching } from '@/lib/caches/ordering';
@@ -9,6 +8,7 @@ import { nearestFirst } from '@/lib/geo';
 import { useReadiness } from '@/lib/images/hooks';
 import { describeGap } from '@/lib/images/readiness';
 import { useCodesWithUnsentFind } from '@/lib/logs/hooks';
+import { useLive } from '@/lib/navigation/hooks';
 import { useRuntime } from '@/lib/runtimeContext';
 import { useSetting } from '@/lib/settings/useSetting';
 import { SPACE } from '@/lib/theme';

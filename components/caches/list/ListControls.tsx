@@ -1,8 +1,8 @@
 import { useStore } from 'zustand';
 
-import { Chip, Column, FilterField, Line, Notice } from '@/components/ui';
 import { useLocationHelp } from '@/components/compass/useLocationHelp';
 import { useChangeSettings } from '@/components/settings/useChangeSettings';
+import { Chip, Column, FilterField, Line, Notice } from '@/components/ui';
 import type { PositionStore } from '@/lib/navigation/positionFeed';
 import { useSetting } from '@/lib/settings/useSetting';
 import { SPACE } from '@/lib/theme';

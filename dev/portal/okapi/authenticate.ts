@@ -1,9 +1,9 @@
 import type { Incoming } from '../http';
 import { CONSUMER } from '../logins';
-import type { Grants, RequestToken, Token } from '../state/grants';
-import type { User } from '../state/user';
 import { badRequest, invalidParameter, missingParameter, OkapiError } from './errors';
 import { allParams, expectedSignature } from './signature';
+import type { Grants, RequestToken, Token } from '../state/grants';
+import type { User } from '../state/user';
 
 const OAUTH_FAMILY = 'invalid_oauth_request';
 const CLOCK_SKEW_SECONDS = 300;

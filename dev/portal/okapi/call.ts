@@ -1,6 +1,6 @@
+import type { Params } from './params';
 import type { Site } from '../state/site';
 import type { User } from '../state/user';
-import type { Params } from './params';
 
 /** One authenticated call of a method. */
 export interface Call {

@@ -1,6 +1,6 @@
 import { jsonReply, notFound, type Incoming, type Reply } from '../http';
-import type { Site } from '../state/site';
 import { Credentials } from './authenticate';
+import type { Site } from '../state/site';
 import { geocaches } from './caches/geocaches';
 import { SEARCHES } from './caches/search';
 import { searchAndRetrieve } from './caches/searchAndRetrieve';

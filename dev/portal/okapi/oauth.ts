@@ -1,8 +1,8 @@
 import { redirect, textReply, withQuery, type Reply } from '../http';
-import { CONSENT_PATH } from '../site/signIn';
-import type { RequestToken, Token } from '../state/grants';
 import type { Call } from './call';
 import { badRequest } from './errors';
+import { CONSENT_PATH } from '../site/signIn';
+import type { RequestToken, Token } from '../state/grants';
 
 const tokenForm = ({ key, secret }: Token) => `oauth_token=${key}&oauth_token_secret=${secret}`;
 

@@ -1,6 +1,7 @@
 /** OAuth 1.0a signatures, after RFC 5849, section 3.4. */
 import { createHmac } from 'node:crypto';
 import { unescape } from 'node:querystring';
+
 import type { Incoming } from '../http';
 
 function percentEncode(text: string): string {

@@ -1,7 +1,7 @@
-import { findsToNextRecommendation, recommendationsLeft, userId, type User } from '../state/user';
 import type { Call } from './call';
 import { badRequest } from './errors';
 import { selectFields, type FieldReaders } from './fields';
+import { findsToNextRecommendation, recommendationsLeft, userId, type User } from '../state/user';
 
 export function profile(siteUrl: string, username: string) {
   const uuid = userId(username);

@@ -1,8 +1,8 @@
+import { logbook } from './logbook';
+import { inlinePicture, paragraphs, photo, spoiler } from './parts';
 import { pictureUrl } from '../pictures/addresses';
 import { SITE_HOST } from '../site/links';
 import type { CacheFields } from '../state/cache';
-import { logbook } from './logbook';
-import { inlinePicture, paragraphs, photo, spoiler } from './parts';
 
 const row = (tag: 'th' | 'td', cells: string) =>
   `<tr>${cells

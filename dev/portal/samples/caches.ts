@@ -1,4 +1,3 @@
-import type { CacheFields } from '../state/cache';
 import { AWKWARD } from './awkward';
 import { CENTRAL } from './central';
 import { FEATURED } from './featured';
@@ -6,6 +5,7 @@ import { logbook } from './logbook';
 import { ordinaryCache } from './ordinary';
 import { OUTLYING } from './outlying';
 import { TYPES_AND_STATUSES } from './typesAndStatuses';
+import type { CacheFields } from '../state/cache';
 
 const codeOf = (number: number) => `OP${number.toString(16).toUpperCase().padStart(4, '0')}`;
 

@@ -1,5 +1,5 @@
-import type { CacheFields } from '../state/cache';
 import { inlinePicture, paragraphs, photo, spoiler } from './parts';
+import type { CacheFields } from '../state/cache';
 
 /** The three listings that a tour of the app starts with. */
 export const FEATURED: CacheFields[] = [

@@ -1,7 +1,7 @@
 import { Random } from '../random';
 import { DAY_MS, formatSiteTime, HOUR_MS } from '../siteTime';
-import type { LogFields } from '../state/cache';
 import { CACHERS } from './cachers';
+import type { LogFields } from '../state/cache';
 
 const NEWEST_DAY = Date.UTC(2025, 8, 20);
 

@@ -1,7 +1,7 @@
 import { Random } from '../random';
-import type { CacheFields } from '../state/cache';
 import { logbook } from './logbook';
 import { paragraphs, photo, spoiler } from './parts';
+import type { CacheFields } from '../state/cache';
 
 /** What is particular to an ordinary cache. The rest of its listing follows from its code. */
 export interface Sketch {

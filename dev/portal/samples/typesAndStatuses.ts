@@ -1,5 +1,5 @@
-import type { CacheFields } from '../state/cache';
 import { paragraphs, photo } from './parts';
+import type { CacheFields } from '../state/cache';
 
 /** One cache of each less usual type, and of each status other than Available. */
 export const TYPES_AND_STATUSES: CacheFields[] = [

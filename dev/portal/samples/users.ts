@@ -1,6 +1,6 @@
-import type { UserFields } from '../state/user';
-import { isFind } from '../state/cache';
 import { SAMPLE_CACHES } from './caches';
+import { isFind } from '../state/cache';
+import type { UserFields } from '../state/user';
 
 const foundBy = (name: string) =>
   SAMPLE_CACHES.filter(({ logs }) =>

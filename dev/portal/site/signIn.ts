@@ -1,6 +1,6 @@
 import { redirect, withHeader, withQuery, type Incoming, type Reply } from '../http';
-import type { Site } from '../state/site';
 import { consentPage, expiredPage, loginPage } from './signInPages';
+import type { Site } from '../state/site';
 
 export const CONSENT_PATH = '/okapi/apps/authorize';
 export const LOGIN_PATH = '/login.php';

@@ -1,8 +1,8 @@
-import { SAMPLE_CACHES } from '../samples/caches';
-import { SAMPLE_USERS } from '../samples/users';
 import { blankCache, patchCache, type Cache, type CacheFields } from './cache';
 import { Grants } from './grants';
 import { createUser, type User, type UserFields } from './user';
+import { SAMPLE_CACHES } from '../samples/caches';
+import { SAMPLE_USERS } from '../samples/users';
 
 export const SITE_NAME = 'Opencaching Stand-in';
 

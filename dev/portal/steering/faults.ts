@@ -1,9 +1,10 @@
 import type { ServerResponse } from 'node:http';
 import { setTimeout as sleep } from 'node:timers/promises';
+
 import { htmlReply, send, textReply, type Reply } from '../http';
-import { errorReply, OkapiError } from '../okapi/errors';
 import { holdsAll, matches } from './match';
 import type { Fault, Match, SeenRequest } from './protocol';
+import { errorReply, OkapiError } from '../okapi/errors';
 
 const SLOW_MS = 1000;
 const APOLOGY = 'The portal broke down while answering.';

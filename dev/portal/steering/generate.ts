@@ -1,11 +1,11 @@
 import { offset } from '../geo';
+import { descriptionHtml, paragraph, sentence, title } from './prose';
 import { paddedPictureUrl } from '../pictures/addresses';
 import { Random } from '../random';
 import { CACHERS } from '../samples/cachers';
 import { DAY_MS, formatSiteTime } from '../siteTime';
-import { blankCache, type CacheFields, type LogFields } from '../state/cache';
-import { descriptionHtml, paragraph, sentence, title } from './prose';
 import type { GenerateOptions } from './protocol';
+import { blankCache, type CacheFields, type LogFields } from '../state/cache';
 
 /** Kraków, so that generated caches stay out of searches around the samples. */
 const DEFAULT_CENTER = { lat: 50.0614, lon: 19.9366 };

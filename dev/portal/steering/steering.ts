@@ -1,13 +1,14 @@
 import type { ServerResponse } from 'node:http';
+
 import { jsonReply, notFound, send, textReply, type Incoming, type Reply } from '../http';
 import { allParams } from '../okapi/signature';
 import { route } from '../routes';
-import type { Site } from '../state/site';
-import { userId, type User } from '../state/user';
 import { Faults, inflict, pause } from './faults';
 import { generateCaches } from './generate';
 import { CONTROL_PATH, type Commands } from './protocol';
 import { Traffic } from './traffic';
+import type { Site } from '../state/site';
+import { userId, type User } from '../state/user';
 
 /** Stands in front of a controllable portal: takes commands, and watches and disturbs requests. */
 export class Steering {

@@ -1,4 +1,5 @@
 import type { ServerResponse } from 'node:http';
+
 import type { Incoming } from '../http';
 import { isApiRequest, isPictureRequest } from '../routes';
 import { matches } from './match';

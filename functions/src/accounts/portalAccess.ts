@@ -1,8 +1,8 @@
 import { failedWith, Failure } from '@/contract/failure';
 
+import { loadPortalToken, removePortalToken } from './portalTokens';
 import type { Caller } from '../calls/callable';
 import type { Access } from '../okapi/client';
-import { loadPortalToken, removePortalToken } from './portalTokens';
 
 /** Runs work with the caller's portal token, and forgets the token if the portal refuses it. */
 export async function asMember<Result>(

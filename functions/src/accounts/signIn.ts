@@ -1,15 +1,14 @@
+import type { CallInput, CallOutput } from '@/contract/calls';
+import { failedWith, Failure } from '@/contract/failure';
 import { getAuth } from 'firebase-admin/auth';
 import { Timestamp } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
-import type { CallInput, CallOutput } from '@/contract/calls';
-import { failedWith, Failure } from '@/contract/failure';
-
 import type { Caller } from '../calls/callable';
 import { signInCallbacks } from '../config';
-import { authorizeUrl, fetchAccessToken, fetchAccount, fetchRequestToken } from '../okapi/oauth';
 import { expiringIn, ownDocument } from './documents';
 import { removePortalToken, savePortalToken } from './portalTokens';
+import { authorizeUrl, fetchAccessToken, fetchAccount, fetchRequestToken } from '../okapi/oauth';
 
 const SIGN_IN_MS = 10 * 60_000;
 

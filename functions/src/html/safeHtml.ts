@@ -1,6 +1,5 @@
-import sanitizeHtml, { type Attributes, type Tag } from 'sanitize-html';
-
 import { LIMITS } from '@/contract/limits';
+import sanitizeHtml, { type Attributes, type Tag } from 'sanitize-html';
 
 import { inlineImage, webUrl, type InlineImage } from './urls';
 

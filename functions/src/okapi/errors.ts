@@ -1,7 +1,6 @@
+import { Failure } from '@/contract/failure';
 import { warn } from 'firebase-functions/logger';
 import { z } from 'zod';
-
-import { Failure } from '@/contract/failure';
 
 import { readJson, type Reply } from '../http';
 

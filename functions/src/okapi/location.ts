@@ -1,6 +1,5 @@
-import { z } from 'zod';
-
 import type { Point } from '@/contract/listing';
+import { z } from 'zod';
 
 /** The portal writes a position as `lat|lon`. */
 export const location: z.ZodType<Point> = z

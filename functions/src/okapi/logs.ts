@@ -1,12 +1,11 @@
-import { z } from 'zod';
-
 import type { LogOutcome, LogSubmission } from '@/contract/calls';
 import { failedWith } from '@/contract/failure';
 import { EVENT_TYPE } from '@/contract/listing';
+import { z } from 'zod';
 
-import { plainText } from '../html/plainText';
 import { ask, siteUrl, type Access, type Params } from './client';
 import { day } from './geocache';
+import { plainText } from '../html/plainText';
 
 const PORTAL_TYPES = { found: 'Found it', dnf: "Didn't find it", comment: 'Comment' };
 const EMOJI = /[\u{10000}-\u{10FFFF}]/u;

@@ -1,11 +1,10 @@
+import type { CacheStatus, Listing, ListingImage, Point } from '@/contract/listing';
 import { decodeHTMLStrict } from 'entities';
 
-import type { CacheStatus, Listing, ListingImage, Point } from '@/contract/listing';
-
+import type { Geocache } from './geocache';
 import { plainText } from '../html/plainText';
 import { safeDescription, safeNote } from '../html/safeHtml';
 import { webUrl, type InlineImage } from '../html/urls';
-import type { Geocache } from './geocache';
 
 const SOLVED_WAYPOINT = 'user-coords';
 

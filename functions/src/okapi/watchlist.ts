@@ -1,6 +1,5 @@
-import { z } from 'zod';
-
 import type { Point } from '@/contract/listing';
+import { z } from 'zod';
 
 import { ask, type Access } from './client';
 import { decimals, location } from './location';

@@ -1,9 +1,9 @@
 /** Each rule gives the words of its refusal, or undefined when the log passes. */
+import { EVENT_TYPES, SEARCH_TYPES, type Entry } from './entry';
+import { MESSAGES } from './messages';
 import { parseSiteTime } from '../../siteTime';
 import { isFind, type Cache, type Localized } from '../../state/cache';
 import { findsToNextRecommendation, type User } from '../../state/user';
-import { EVENT_TYPES, SEARCH_TYPES, type Entry } from './entry';
-import { MESSAGES } from './messages';
 
 type Refusal = Localized | undefined;
 

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+
 import { formatSiteDay } from '../../siteTime';
 import { isFind, newestFirst, type Localized } from '../../state/cache';
 import type { User } from '../../state/user';
