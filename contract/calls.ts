@@ -48,8 +48,9 @@ export interface LogSubmission {
 }
 
 export type LogOutcome =
-  | { accepted: true; portalLogId: string }
-  | { accepted: false; message: string; recommendationRefused: boolean };
+  /** `warning` names a part of the submission that the portal ignored, such as the rating. */
+  | { accepted: true; portalLogId: string; warning?: string }
+  | { accepted: false; message: string; rejectedField?: 'password' | 'recommend' };
 
 type Nothing = Record<string, never>;
 

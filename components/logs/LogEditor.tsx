@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 
-import { FormField, SaveButton, Screen, Segments, useLeaveGuard } from '@/components/ui';
+import { FormField, Notice, SaveButton, Screen, Segments, useLeaveGuard } from '@/components/ui';
 import { logTextProblem } from '@/contract/rules';
 import { entryOf, formOf } from '@/lib/logs/logForm';
 import { logTypeLabel, logTypesFor, type LogEntry, type LogSubject } from '@/lib/logs/ownLog';
@@ -16,16 +16,29 @@ interface Props {
   initial: LogEntry;
   /** The template's text. It follows the type and the date until the user changes the text. */
   prefill?: (entry: Pick<LogEntry, 'type' | 'date'>) => string;
+  /** Unsaved content from an earlier visit, shown instead of `initial`. */
+  restoredEntry?: LogEntry | null;
+  /** Receives the unsaved content after each change, or null when there is none to keep. */
+  onUnsavedChange?: (entry: LogEntry | null) => void;
   save: (entry: LogEntry) => Promise<void>;
 }
 
-export function LogEditor({ title, subject, initial, prefill, save }: Props) {
+export function LogEditor(props: Props) {
+  const { title, subject, initial, prefill, restoredEntry, onUnsavedChange, save } = props;
   const { control, handleSubmit, getValues, setValue, formState } = useForm({
-    defaultValues: formOf(initial),
+    defaultValues: formOf(restoredEntry ?? initial),
   });
   const { value: type, onChange: setType } = useController({ control, name: 'type' }).field;
   const date = useWatch({ control, name: 'date' });
-  const leave = useLeaveGuard(formState.isDirty);
+  const hasUnsavedChanges = formState.isDirty || Boolean(restoredEntry);
+  const leave = useLeaveGuard(hasUnsavedChanges, () => onUnsavedChange?.(null));
+
+  const formValues = useWatch({ control });
+  const isSavingOrSaved = formState.isSubmitting || formState.isSubmitSuccessful;
+  useEffect(() => {
+    if (isSavingOrSaved) return;
+    onUnsavedChange?.(hasUnsavedChanges ? entryOf(getValues()) : null);
+  }, [formValues, isSavingOrSaved, hasUnsavedChanges, getValues, onUnsavedChange]);
 
   const prefilled = prefill?.({ type, date });
   const lastPrefilled = useRef(initial.text);
@@ -53,6 +66,9 @@ export function LogEditor({ title, subject, initial, prefill, save }: Props) {
         <SaveButton label="Save draft" submit={submit} isSaved={formState.isSubmitSuccessful} />
       }
     >
+      {restoredEntry && (
+        <Notice tone="neutral" icon="time-outline" title="Your unfinished log was kept" />
+      )}
       <Segments label="Log type" options={types} value={type} onChange={setType} />
       <DayField control={control} />
       <FormField

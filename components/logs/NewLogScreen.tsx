@@ -1,9 +1,10 @@
 import { Redirect } from 'expo-router';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import type { CacheProps } from '@/components/caches/withCache';
 import { isManual } from '@/lib/caches/cache';
-import { useOwnLogs } from '@/lib/logs/hooks';
+import { useLogAutosave, useOwnLogs } from '@/lib/logs/hooks';
+import { writeLogAutosave } from '@/lib/logs/logAutosave';
 import { addsToFindCount, isUnsentFind, type LogEntry } from '@/lib/logs/ownLog';
 import { addLog } from '@/lib/logs/ownLogs';
 import { fillTemplate, findsSoFar } from '@/lib/logs/template';
@@ -20,8 +21,16 @@ export function NewLogScreen({ cache }: CacheProps) {
   const template = useSetting('logTemplate');
   const logs = useOwnLogs();
   const [now] = useState(() => new Date());
+  const restoredEntry = useLogAutosave(cache.code);
+  const autosaveEntry = useCallback(
+    (entry: LogEntry | null) => {
+      // A failed autosave leaves the form intact, and "Save draft" reports the same storage error.
+      writeLogAutosave(db, cache.code, entry).catch(() => {});
+    },
+    [db, cache.code],
+  );
   if (isManual(cache)) return <Redirect href={`/cache/${cache.code}`} />;
-  if (!logs) return null;
+  if (!logs || restoredEntry === undefined) return null;
 
   const { code: cacheCode, name: cacheName, type: cacheType, requiresPassword } = cache;
   const subject = { cacheCode, cacheName, cacheType, requiresPassword };
@@ -39,6 +48,8 @@ export function NewLogScreen({ cache }: CacheProps) {
       subject={subject}
       initial={{ ...start, text: prefill(start), rating: null, recommend: false, password: null }}
       prefill={prefill}
+      restoredEntry={restoredEntry}
+      onUnsavedChange={autosaveEntry}
       save={(entry) => addLog(db, { ...subject, ...entry }, account)}
     />
   );

@@ -88,6 +88,9 @@ export function OwnLogCard({ log, namesCache, withoutRecommendation }: Props) {
           )}
         </Notice>
       )}
+      {log.portalWarning !== null && (
+        <Notice tone="neutral" title="The portal posted this log" body={log.portalWarning} />
+      )}
       <Line>
         <Line wrap fill>
           <Tag {...STATES[log.state]} />

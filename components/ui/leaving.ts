@@ -10,25 +10,31 @@ export function goBack(): void {
   else router.replace('/');
 }
 
-/** Asks before unsaved text is left, by button or by swipe. Gives a way to leave unasked. */
-export function useLeaveGuard(hasUnsavedText: boolean) {
+/**
+ * Asks for confirmation before the screen is removed while `hasUnsavedChanges` is true, and calls
+ * `onDiscard` if the user confirms. Returns a function that navigates without asking.
+ */
+export function useLeaveGuard(hasUnsavedChanges: boolean, onDiscard?: () => void) {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const isSaved = useRef(false);
 
-  usePreventRemove(hasUnsavedText, ({ data }) => {
-    const leave = () => navigation.dispatch(data.action);
-    if (isSaved.current) return leave();
+  usePreventRemove(hasUnsavedChanges, ({ data }) => {
+    if (isSaved.current) return navigation.dispatch(data.action);
     void confirm({
       title: 'Discard your changes?',
       body: 'What you typed here has not been saved.',
       yes: 'Discard',
       no: 'Keep editing',
-    }).then((isSure) => isSure && leave());
+    }).then((isConfirmed) => {
+      if (!isConfirmed) return;
+      onDiscard?.();
+      navigation.dispatch(data.action);
+    });
   });
 
-  return (leave = goBack) => {
+  return (navigateAway = goBack) => {
     isSaved.current = true;
-    leave();
+    navigateAway();
   };
 }

@@ -1,10 +1,10 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import type { LogOutcome, LogSubmission } from '@/contract/calls';
-import { failedWith, type FailureKind } from '@/contract/failure';
+import { failedWith, Failure, type FailureKind } from '@/contract/failure';
 
 import { Cancelled, stopIfCancelled, type Jobs } from '../async';
-import { addsToFindCount, type OwnLog } from './ownLog';
+import { addsToFindCount, isByAnother, type OwnLog } from './ownLog';
 import { beginSending, recordFailure, recordOutcome } from './sendStates';
 import type { Database } from '../db/database';
 import { retrying } from '../portal/retrying';
@@ -39,6 +39,12 @@ const BLOCKS_ALL: FailureKind[] = [
   'notConfigured',
 ];
 
+/**
+ * Any other failure may be specific to one log, but it makes that log read-only until confirmed.
+ * The sync stops after this many such failures in a row, so an outage does not lock every draft.
+ */
+const MAX_CONSECUTIVE_FAILURES = 2;
+
 function submissionOf(log: OwnLog): LogSubmission {
   const { cacheCode, cacheType, type, date, text, rating, recommend, password } = log;
   return { cacheCode, cacheType, type, date, text, rating, recommend, password };
@@ -54,38 +60,64 @@ interface Parts {
 export function createLogSync({ db, session, queryClient, jobs }: Parts) {
   let running: Promise<SyncResult> | undefined;
 
-  async function send(log: OwnLog, signal: AbortSignal): Promise<LogOutcome | undefined> {
-    let openAttempts = Number(log.isUnconfirmed);
-    const attempt = () => {
-      openAttempts += 1;
+  /** Submits `log` and stores the outcome. A failure is stored on the log and then rethrown. */
+  async function submitLog(log: OwnLog, signal: AbortSignal): Promise<LogOutcome> {
+    let unansweredCount = Number(log.isUnconfirmed);
+    const callPortal = () => {
+      unansweredCount += 1;
       return session.call('submitLog', submissionOf(log)).catch((error: unknown) => {
-        if (failedWith(error, ...NEVER_ARRIVED)) openAttempts -= 1;
+        if (failedWith(error, ...NEVER_ARRIVED)) unansweredCount -= 1;
         throw error;
       });
     };
     try {
-      const outcome = await retrying(queryClient, signal, attempt);
+      const outcome = await retrying(queryClient, signal, callPortal);
       await recordOutcome(db, log, outcome);
       return outcome;
     } catch (error) {
       const reason = error instanceof Cancelled ? 'Sending was stopped.' : reasonOf(error);
-      await recordFailure(db, log.id, reason, openAttempts > 0);
-      if (failedWith(error, ...BLOCKS_ALL)) throw error;
+      await recordFailure(db, log.id, reason, unansweredCount > 0);
+      throw error;
     }
   }
 
-  async function sendInOrder(ids: string[], signal: AbortSignal): Promise<SyncResult> {
+  async function incrementFindCount() {
+    const { account } = session.store.getState();
+    if (account) await session.updateAccount({ ...account, findCount: account.findCount + 1 });
+  }
+
+  async function submitLogsInOrder(ids: string[], signal: AbortSignal): Promise<SyncResult> {
     const result = { sent: 0, failed: 0 };
+    let consecutiveFailureCount = 0;
     for (const id of ids) {
       stopIfCancelled(signal);
-      const log = await beginSending(db, id);
-      if (!log) continue;
-      const isSent = (await send(log, signal))?.accepted;
-      result[isSent ? 'sent' : 'failed'] += 1;
-
       const { account } = session.store.getState();
-      if (isSent && account && addsToFindCount(log)) {
-        await session.updateAccount({ ...account, findCount: account.findCount + 1 });
+      if (!account) throw new Failure('signInNeeded');
+      const log = await beginSending(db, id, account);
+      if (!log) continue;
+
+      // The portal detects a duplicate only within one account.
+      if (log.isUnconfirmed && isByAnother(log, account.id)) {
+        await recordFailure(
+          db,
+          id,
+          `Sign in as ${log.accountName} to finish sending this log.`,
+          true,
+        );
+        result.failed += 1;
+        continue;
+      }
+
+      try {
+        const { accepted } = await submitLog(log, signal);
+        consecutiveFailureCount = 0;
+        result[accepted ? 'sent' : 'failed'] += 1;
+        if (accepted && addsToFindCount(log)) await incrementFindCount();
+      } catch (error) {
+        if (!log.isUnconfirmed) consecutiveFailureCount += 1;
+        const isOutage = consecutiveFailureCount >= MAX_CONSECUTIVE_FAILURES;
+        if (isOutage || failedWith(error, ...BLOCKS_ALL)) throw error;
+        result.failed += 1;
       }
     }
     if (result.sent > 0) void session.refreshAccount();
@@ -95,6 +127,6 @@ export function createLogSync({ db, session, queryClient, jobs }: Parts) {
   /** Sends the logs one by one. Asked again while it runs, it joins the sync that is under way. */
   return (ids: string[]): Promise<SyncResult> =>
     (running ??= jobs
-      .run((signal) => sendInOrder(ids, signal))
+      .run((signal) => submitLogsInOrder(ids, signal))
       .finally(() => (running = undefined)));
 }

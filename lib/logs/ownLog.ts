@@ -14,7 +14,7 @@ export type LogEntry = Omit<LogSubmission, keyof LogSubject>;
 
 export interface OwnLog extends LogSubject, LogEntry {
   id: string;
-  /** Null for a log written while signed out. */
+  /** The account that wrote or last submitted the log. Null for a draft written while signed out. */
   accountId: string | null;
   accountName: string | null;
   state: 'draft' | 'sending' | 'sent' | 'error';
@@ -22,6 +22,7 @@ export interface OwnLog extends LogSubject, LogEntry {
   isUnconfirmed: boolean;
   recommendationRefused: boolean;
   errorMessage: string | null;
+  portalWarning: string | null;
 }
 
 export const isUnsent = (log: OwnLog) => log.state !== 'sent';

@@ -2,6 +2,7 @@ import type { Account } from '@/contract/calls';
 
 import { insertRows, type Database, type Reader } from '../db/database';
 import type { SqlValue } from '../services';
+import { deleteLogAutosave } from './logAutosave';
 import type { LogEntry, LogSubject, OwnLog } from './ownLog';
 
 type Flag = 'requiresPassword' | 'recommend' | 'isUnconfirmed' | 'recommendationRefused';
@@ -11,7 +12,8 @@ async function select(db: Reader, clause: string, ...params: SqlValue[]): Promis
     `SELECT id, type, date, text, rating, recommend, password, state, cache_code AS cacheCode,
        cache_name AS cacheName, cache_type AS cacheType, requires_password AS requiresPassword,
        account_id AS accountId, account_name AS accountName, is_unconfirmed AS isUnconfirmed,
-       recommendation_refused AS recommendationRefused, error_message AS errorMessage
+       recommendation_refused AS recommendationRefused, error_message AS errorMessage,
+       portal_warning AS portalWarning
      FROM own_logs ${clause}`,
     ...params,
   );
@@ -54,7 +56,10 @@ export function addLog(db: Database, log: LogSubject & LogEntry, author: Account
     account_name: author?.name ?? null,
     created_at: Date.now(),
   };
-  return db.write(['logs'], (tx) => insertRows(tx, 'own_logs', [row]));
+  return db.write(['logs'], async (tx) => {
+    await insertRows(tx, 'own_logs', [row]);
+    await deleteLogAutosave(tx, log.cacheCode);
+  });
 }
 
 export async function editLog(db: Database, id: string, entry: LogEntry): Promise<void> {

@@ -7,6 +7,8 @@ import { failedWith, Failure } from '@/contract/failure';
 import type { Jobs } from '../async';
 import { handMarksTo } from '../caches/marks';
 import type { Database } from '../db/database';
+import { addsToFindCount } from '../logs/ownLog';
+import { readOwnLogs } from '../logs/ownLogs';
 import type { Services } from '../services';
 
 export type SessionState =
@@ -60,6 +62,16 @@ export async function loadSession({ services: { portal, secrets, browser }, db, 
     if (state.account && state.account.id === account.id) await become({ ...state, account });
   }
 
+  async function fetchAccount() {
+    const state = store.getState();
+    if (state.status !== 'signedIn') return;
+    // The portal may already count an unconfirmed find, which the app still counts as unsent.
+    const hasUnconfirmedFind = (await readOwnLogs(db)).some(
+      (log) => log.isUnconfirmed && log.accountId === state.account.id && addsToFindCount(log),
+    );
+    if (!hasUnconfirmedFind) await updateAccount(await call('getAccount', {}));
+  }
+
   /** Removes the tokens from this phone alone. */
   async function forget() {
     await become(SIGNED_OUT);
@@ -98,10 +110,8 @@ export async function loadSession({ services: { portal, secrets, browser }, db, 
       await forget();
     },
 
-    /** The find count is kept as last known, so a failure here is no loss. */
-    async refreshAccount(): Promise<void> {
-      if (isSignedIn()) await call('getAccount', {}).then(updateAccount, () => {});
-    },
+    /** Never rejects: after a failure the last known find count stays in use. */
+    refreshAccount: () => fetchAccount().catch(() => {}),
   };
 }
 

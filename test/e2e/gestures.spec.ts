@@ -52,13 +52,15 @@ test('the grid pans and zooms, with its scale bar', async ({ app, page }) => {
   await expect(page.getByRole('img', { name: 'Scale: 500 m' })).toBeVisible();
 });
 
-test('the browser’s Back does not lose a log that is being written', async ({ app, page }) => {
+test('an unsaved log is restored after the app restarts', async ({ app }) => {
   await app.download('OP0001');
   await app.open('OP0001');
   await app.tap('Logs');
   await app.tap('Add log');
   await app.field('Log text').fill('Długa opowieść');
-  await page.goBack();
-  await app.tap('Keep editing');
+  await app.page.goBack();
+  await app.tap('Add log');
+  await expect(app.text('Your unfinished log was kept')).toBeVisible();
+  await app.page.reload();
   await expect(app.field('Log text')).toHaveValue('Długa opowieść');
 });

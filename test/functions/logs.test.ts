@@ -43,11 +43,11 @@ test('a refusal carries the portal’s reason, and says if the recommendation wa
   assert.deepEqual(await submit('OP0003', { password: 'złe', recommend: true }), {
     accepted: false,
     message: 'Invalid password!',
-    recommendationRefused: false,
+    rejectedField: 'password',
   });
   assert.equal(
-    (await submit('OP0003', { password: 'syrenka', recommend: true })).recommendationRefused,
-    true,
+    (await submit('OP0003', { password: 'syrenka', recommend: true })).rejectedField,
+    'recommend',
   );
   assert.equal((await submit('OPZZZZ')).message, 'This cache is no longer on the portal.');
   assert.deepEqual(await posted(), []);
@@ -74,4 +74,21 @@ test('a portal that stored an emoji as question marks does not get the log twice
     portalLogId: 'first',
   });
   assert.deepEqual(await posted(), []);
+});
+
+test('a log that differs from a stored log only by an emoji is posted', async () => {
+  const { submit, posted } = await logger();
+  await submit('OP0008', { type: 'comment', text: 'Jest na miejscu' });
+  await submit('OP0008', { type: 'comment', text: 'Jest na miejscu 👍' });
+  assert.equal((await posted()).length, 2);
+});
+
+test('an accepted log reports a parameter that the portal ignored', async () => {
+  const { submit } = await logger();
+  const outcome = await submit('OP0007', {
+    cacheType: 'Event',
+    password: 'pierogi',
+    recommend: true,
+  });
+  assert.match(outcome.warning, /^However, your cache recommendation was ignored/);
 });

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { writeLogAutosave } from '@/lib/logs/logAutosave';
 import { addLog } from '@/lib/logs/ownLogs';
 import { draft, listing } from '@/test/support/listings';
 import { act, fireEvent, press, renderApp, screen, settle, type } from '@/test/support/renderApp';
@@ -52,6 +53,43 @@ test('typed text is not lost to going back, and a double tap saves one draft', a
   ]);
 });
 
+describe('autosave of a new log', () => {
+  async function typeNewLog() {
+    const phone = await open('/cache/OP0001/new-log');
+    await type('Log text', 'Długa opowieść');
+    return phone;
+  }
+
+  test('stores the text as it is typed', async () => {
+    const phone = await typeNewLog();
+    const [row] = phone.rows('log_autosaves');
+    expect(JSON.parse(row.entry_json)).toMatchObject({ type: 'found', text: 'Długa opowieść' });
+  });
+
+  test('is restored after a restart', async () => {
+    await renderApp({
+      at: '/cache/OP0001/new-log',
+      listings: [listing('OP0001')],
+      prepare: ({ app }) =>
+        writeLogAutosave(app.db, 'OP0001', draft('OP0001', { text: 'Początek' })),
+    });
+    expect(await screen.findByLabelText('Log text')).toHaveDisplayValue('Początek');
+  });
+
+  test('is deleted when the draft is saved', async () => {
+    const phone = await typeNewLog();
+    await press('Save draft');
+    expect(phone.rows('log_autosaves')).toEqual([]);
+  });
+
+  test('is deleted when the user discards the text', async () => {
+    const phone = await typeNewLog();
+    act(() => router.back());
+    await press('Discard');
+    expect(phone.rows('log_autosaves')).toEqual([]);
+  });
+});
+
 test('a save that fails says so and keeps the text', async () => {
   const phone = await open('/cache/OP0001/new-log');
   await type('Log text', 'Długa opowieść');
@@ -68,7 +106,7 @@ test('a refused recommendation can be sent without it', async () => {
   const { portal } = await open('/logs', draft('OP0001', { recommend: true, rating: 5 }));
   portal.answers.submitLog = ({ recommend }) =>
     recommend
-      ? { accepted: false, message: 'None left.', recommendationRefused: true }
+      ? { accepted: false, message: 'None left.', rejectedField: 'recommend' }
       : { accepted: true, portalLogId: '1' };
   await press('Sync all');
   expect(await screen.findByText('None left.')).toBeTruthy();

@@ -9,9 +9,11 @@ import { plainText } from '../html/plainText';
 
 const PORTAL_TYPES = { found: 'Found it', dnf: "Didn't find it", comment: 'Comment' };
 const EMOJI = /[\u{10000}-\u{10FFFF}]/u;
+/** The portal appends a sentence to its success message for each parameter that it ignored. */
+const IGNORED_PARAMETER_WARNING = /However, .*/;
 
-const verdict = z.union([
-  z.object({ success: z.literal(true), log_uuid: z.string() }),
+const submitResponse = z.union([
+  z.object({ success: z.literal(true), message: z.string(), log_uuid: z.string() }),
   z.object({ success: z.literal(false), message: z.string() }),
 ]);
 
@@ -27,8 +29,11 @@ const isAttendance = (log: LogSubmission) => log.type === 'found' && log.cacheTy
 const portalType = (log: LogSubmission) =>
   isAttendance(log) ? 'Attended' : PORTAL_TYPES[log.type];
 
-function refusal(message: string, recommendationRefused = false): LogOutcome {
-  return { accepted: false, message, recommendationRefused };
+/** A rejection has no error code, so the rejected field is derived from its English `message`. */
+function createRejection(message: string): LogOutcome {
+  if (/password/i.test(message)) return { accepted: false, message, rejectedField: 'password' };
+  if (/recommend/i.test(message)) return { accepted: false, message, rejectedField: 'recommend' };
+  return { accepted: false, message };
 }
 
 async function askCache<Shape>(
@@ -52,7 +57,7 @@ async function timeOf(access: Access, log: LogSubmission): Promise<string> {
   return event?.date_hidden.startsWith(log.date) ? event.date_hidden : log.date;
 }
 
-async function post(access: Access, log: LogSubmission): Promise<LogOutcome> {
+async function submitEntry(access: Access, log: LogSubmission): Promise<LogOutcome> {
   const params = {
     cache_code: log.cacheCode,
     logtype: portalType(log),
@@ -64,17 +69,28 @@ async function post(access: Access, log: LogSubmission): Promise<LogOutcome> {
     ...(log.recommend && { recommend: 'true' }),
     ...(log.password && { password: log.password }),
   };
-  const answer = await ask(access, 'logs/submit', params, verdict);
-  if (answer.success) return { accepted: true, portalLogId: answer.log_uuid };
+  const response = await ask(access, 'logs/submit', params, submitResponse);
+  if (response.success) {
+    const warning = IGNORED_PARAMETER_WARNING.exec(response.message)?.[0];
+    return { accepted: true, portalLogId: response.log_uuid, ...(warning && { warning }) };
+  }
 
   // The portal does not trim passwords, and phone keyboards add a space after a word.
-  if (log.password && log.password !== log.password.trim() && /password/i.test(answer.message)) {
-    return post(access, { ...log, password: log.password.trim() });
+  if (log.password && log.password !== log.password.trim() && /password/i.test(response.message)) {
+    return submitEntry(access, { ...log, password: log.password.trim() });
   }
-  return refusal(answer.message, log.recommend && /recommend/i.test(answer.message));
+  return createRejection(response.message);
 }
 
-async function findStored(access: Access, accountId: string, log: LogSubmission) {
+/** A portal database without 4-byte UTF-8 stores each emoji as one or four question marks. */
+function isStoredFormOf(storedText: string, submittedText: string): boolean {
+  const removeWhitespace = (text: string) => text.replace(/\s/g, '');
+  const segments = submittedText.split(EMOJI);
+  const candidates = [submittedText, segments.join('?'), segments.join('????')];
+  return candidates.map(removeWhitespace).includes(removeWhitespace(storedText));
+}
+
+async function findDuplicateLog(access: Access, accountId: string, log: LogSubmission) {
   const params = {
     fields: 'latest_logs',
     lpc: 'all',
@@ -82,13 +98,12 @@ async function findStored(access: Access, accountId: string, log: LogSubmission)
     log_fields: Object.keys(storedLog.shape).join('|'),
   };
   const schema = z.object({ latest_logs: z.array(storedLog) });
-  const gist = (text: string) => text.replace(/[\s?\u{10000}-\u{10FFFF}]/gu, '');
   const stored = (await askCache(access, log.cacheCode, params, schema))?.latest_logs.find(
     (entry) =>
       entry.user.uuid === accountId &&
       entry.date === log.date &&
       entry.type === portalType(log) &&
-      gist(plainText(entry.comment, siteUrl()).text) === gist(log.text),
+      isStoredFormOf(plainText(entry.comment, siteUrl()).text, log.text),
   );
   return stored && ({ accepted: true, portalLogId: stored.uuid } satisfies LogOutcome);
 }
@@ -98,15 +113,17 @@ async function findStored(access: Access, accountId: string, log: LogSubmission)
  * know a second sending for a duplicate. The other fails every time with an error 500.
  */
 async function postWithEmoji(access: Access, accountId: string, log: LogSubmission) {
-  const earlier = await findStored(access, accountId, log);
+  const earlier = await findDuplicateLog(access, accountId, log);
   if (earlier) return earlier;
   try {
-    return await post(access, log);
+    return await submitEntry(access, log);
   } catch (error) {
     if (!failedWith(error, 'portalFault')) throw error;
     return (
-      (await findStored(access, accountId, log)) ??
-      refusal('The portal could not store this log. It may not take emoji: try without them.')
+      (await findDuplicateLog(access, accountId, log)) ??
+      createRejection(
+        'The portal could not store this log. It may not take emoji: try without them.',
+      )
     );
   }
 }
@@ -117,9 +134,11 @@ export async function postLog(
   log: LogSubmission,
 ): Promise<LogOutcome> {
   try {
-    return await (EMOJI.test(log.text) ? postWithEmoji(access, accountId, log) : post(access, log));
+    return await (EMOJI.test(log.text)
+      ? postWithEmoji(access, accountId, log)
+      : submitEntry(access, log));
   } catch (error) {
-    if (failedWith(error, 'cacheGone')) return refusal(error.message);
+    if (failedWith(error, 'cacheGone')) return createRejection(error.message);
     throw error;
   }
 }

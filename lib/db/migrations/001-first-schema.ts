@@ -110,7 +110,15 @@ CREATE TABLE own_logs (
   recommendation_refused INTEGER NOT NULL DEFAULT 0,
   error_message TEXT,
   portal_log_id TEXT,
+  -- The portal's warning about an accepted log, for example that it ignored the rating.
+  portal_warning TEXT,
   created_at INTEGER NOT NULL
+);
+
+-- The unsaved content of the new-log editor.
+CREATE TABLE log_autosaves (
+  code TEXT PRIMARY KEY REFERENCES caches ON DELETE CASCADE,
+  entry_json TEXT NOT NULL
 );
 
 -- AUTOINCREMENT remembers the highest number even when its row has gone.

@@ -44,7 +44,7 @@ test('field report: a wrong password stays on its log, which can be edited, and 
   );
   answer(({ password }) =>
     password === 'złe'
-      ? { accepted: false, message: 'Invalid password!', recommendationRefused: false }
+      ? { accepted: false, message: 'Invalid password!', rejectedField: 'password' }
       : ACCEPTED,
   );
   expect(await sync()).toEqual({ sent: 1, failed: 1 });
@@ -87,6 +87,69 @@ test.each([
   await expect(sync()).rejects.toMatchObject({ kind: kinds.at(-1) });
   const [first, second] = await logs();
   expect([first.state, isEditable(first), second.state]).toEqual(['error', editable, 'draft']);
+});
+
+test('a password rejection enables the password field of the log', async () => {
+  const { logs, sync, answer } = await withDrafts(draft('OP0001', { requiresPassword: false }));
+  answer(() => ({ accepted: false, message: 'Password required.', rejectedField: 'password' }));
+  await sync();
+  expect(await logs()).toMatchObject([{ requiresPassword: true }]);
+});
+
+test('the warning of an accepted log is stored', async () => {
+  const { logs, sync, answer } = await withDrafts(draft('OP0001', { rating: 4 }));
+  answer(() => ({ ...ACCEPTED, warning: 'However, your cache rating was ignored.' }));
+  await sync();
+  expect(await logs()).toMatchObject([
+    { state: 'sent', portalWarning: 'However, your cache rating was ignored.' },
+  ]);
+});
+
+test('an unconfirmed log is never submitted under a second account', async () => {
+  const { phone, logs, sync, answer } = await withDrafts();
+  await addLog(phone.app.db, draft('OP0001'), null);
+  answer(() => Promise.reject(new Failure('timeout')));
+  await expect(sync()).rejects.toMatchObject({ kind: 'timeout' });
+
+  phone.portal.account = { id: 'id-bartek', name: 'bartek', findCount: 0 };
+  await phone.app.session.signOut();
+  await phone.app.session.signIn();
+  await sync();
+  expect(phone.portal.callsTo('submitLog')).toHaveLength(1);
+  expect(await logs()).toMatchObject([
+    { state: 'error', errorMessage: 'Sign in as ala to finish sending this log.' },
+  ]);
+});
+
+test('a portal error on one log does not stop the next log', async () => {
+  const { sync, answer } = await withDrafts(draft('OP0001'), draft('OP0002'));
+  answer(({ cacheCode }) =>
+    cacheCode === 'OP0001' ? Promise.reject(new Failure('portalFault')) : ACCEPTED,
+  );
+  expect(await sync()).toEqual({ sent: 1, failed: 1 });
+});
+
+test.each(['portalFault', 'badReply', 'serverFault'])(
+  'two consecutive %s failures stop the sync and leave later drafts editable',
+  async (kind) => {
+    const { logs, sync, answer } = await withDrafts(
+      draft('OP0001'),
+      draft('OP0002'),
+      draft('OP0003'),
+    );
+    answer(() => Promise.reject(new Failure(kind)));
+    await expect(sync()).rejects.toMatchObject({ kind });
+    expect((await logs()).map(isEditable)).toEqual([false, false, true]);
+  },
+);
+
+test('an unconfirmed find that the portal stored is counted once', async () => {
+  const { phone, logs, sync, answer } = await withDrafts(draft('OP0001'));
+  answer(() => Promise.reject(new Failure('timeout')));
+  await expect(sync()).rejects.toMatchObject({ kind: 'timeout' });
+  phone.portal.account = { ...phone.portal.account, findCount: 42 };
+  await phone.app.session.refreshAccount();
+  expect(findsSoFar(phone.app.session.store.getState().account, await logs())).toBe(42);
 });
 
 test('the find count adds this account’s unsent finds, and no events', () => {
