@@ -2,30 +2,47 @@ import type { ConfigContext } from 'expo/config';
 
 import type { BuildSettings } from './lib/device/buildSettings';
 
-const environment: Record<string, string | undefined> = process.env;
-const optional = (name: string) => environment[name]?.trim() || undefined;
+const DEFAULT_TILE_MAX_ZOOM = 18;
 
-/** Adds the operator's settings to app.json. A build that lacks one stops here and names it. */
-export default function configure({ config }: ConfigContext): ConfigContext['config'] {
-  const missing: string[] = [];
-  function required(name: string): string {
-    if (!optional(name)) missing.push(name);
-    return optional(name) ?? '';
+const environment: Record<string, string | undefined> = process.env;
+const readVariable = (name: string) => environment[name]?.trim() || undefined;
+
+function readTileMaxZoom(): number {
+  const value = readVariable('MAP_TILE_MAX_ZOOM');
+  if (value === undefined) return DEFAULT_TILE_MAX_ZOOM;
+  if (!/^\d+$/.test(value))
+    throw new Error(`MAP_TILE_MAX_ZOOM must be an integer, got "${value}".`);
+  return Number(value);
+}
+
+/** Extends app.json with environment variables. Throws, naming each required one that is unset. */
+export default function createAppConfig({ config }: ConfigContext): ConfigContext['config'] {
+  const missingNames: string[] = [];
+  function requireVariable(name: string): string {
+    const value = readVariable(name);
+    if (value === undefined) missingNames.push(name);
+    return value ?? '';
   }
 
-  const androidGoogleMapsApiKey = optional('GOOGLE_MAPS_ANDROID_KEY');
-  const tileUrl = optional('MAP_TILE_URL');
+  const androidGoogleMapsApiKey = readVariable('GOOGLE_MAPS_ANDROID_KEY');
+  const tileUrl = readVariable('MAP_TILE_URL');
   const settings: BuildSettings = {
     firebase: {
-      apiKey: required('FIREBASE_API_KEY'),
-      projectId: required('FIREBASE_PROJECT_ID'),
-      appId: required('FIREBASE_APP_ID'),
+      apiKey: requireVariable('FIREBASE_API_KEY'),
+      projectId: requireVariable('FIREBASE_PROJECT_ID'),
+      appId: requireVariable('FIREBASE_APP_ID'),
     },
     hasGoogleMapsKey: androidGoogleMapsApiKey !== undefined,
-    ...(tileUrl && { tiles: { url: tileUrl, attribution: required('MAP_TILE_ATTRIBUTION') } }),
   };
-  if (missing.length > 0) {
-    throw new Error(`Hollowlog cannot be built without ${missing.join(', ')}. See .env.example.`);
+  if (tileUrl) {
+    settings.tiles = {
+      url: tileUrl,
+      attribution: requireVariable('MAP_TILE_ATTRIBUTION'),
+      maxZoom: readTileMaxZoom(),
+    };
+  }
+  if (missingNames.length > 0) {
+    throw new Error(`Missing environment variables: ${missingNames.join(', ')}. See .env.example.`);
   }
 
   return {

@@ -29,6 +29,7 @@ module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', '.cache', 'functions/build', 'android', 'ios']),
   expo,
   {
+    settings: { 'import/internal-regex': '^@/' },
     rules: {
       // tsc and the bundler check these, far faster than by parsing every dependency.
       'import/namespace': 'off',

@@ -50,6 +50,8 @@ export interface Fix extends Point {
 export interface LocationPermission {
   granted: boolean;
   canAskAgain: boolean;
+  android?: { accuracy: 'fine' | 'coarse' | 'none' };
+  ios?: { accuracy: 'full' | 'reduced' };
 }
 
 export interface LocationService {
@@ -104,7 +106,11 @@ export interface MapSurfaceProps {
 export interface BaseMap {
   View: ComponentType<MapSurfaceProps & { isOnline: boolean }>;
   /** The operator's tiles, which are kept for offline use once they have been seen. */
-  tiles?: { attribution: string; isSaved(zoom: number, x: number, y: number): boolean };
+  tiles?: {
+    attribution: string;
+    maxZoom: number;
+    isSaved(zoom: number, x: number, y: number): boolean;
+  };
   clearTiles(): void;
 }
 

@@ -8,6 +8,11 @@ const HELP = {
     body: 'Allow Hollowlog to use your location, and it can show the distance and the way to a cache.',
     page: 'permission',
   },
+  approximate: {
+    title: 'Precise location needed',
+    body: 'An approximate location can be kilometres off. Allow Hollowlog to use your precise location.',
+    page: 'permission',
+  },
   off: {
     title: 'Location is switched off',
     body: 'Switch it on in the phone’s settings. GPS needs no signal, and works in airplane mode.',
@@ -19,7 +24,7 @@ const HELP = {
 export function useLocationHelp(access: PositionState['access']) {
   const { location } = useRuntime().services;
   const attempt = useAttempt();
-  if (access !== 'denied' && access !== 'off') return undefined;
+  if (access === 'granted' || access === 'unknown') return undefined;
   const { page, ...words } = HELP[access];
   const onPress = () => attempt(() => location.openSettings(page));
   return { ...words, action: { label: 'Open settings', onPress } };

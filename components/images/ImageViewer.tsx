@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { Modal, Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -51,7 +51,7 @@ export function ImageViewer({ images, first, onClose }: Props) {
           <IconButton kind="night" label="Close image" icon="close" onPress={onClose} />
         </Line>
         <Zoomable key={fileId}>
-          {fileName !== null && <WholeImage fileName={fileName} label={caption || 'Image'} />}
+          {fileName !== null && <FittedImage fileName={fileName} label={caption || 'Image'} />}
         </Zoomable>
         <Line style={styles.bar}>
           {stepButton('Previous image', 'chevron-back', images[index - 1])}
@@ -65,27 +65,29 @@ export function ImageViewer({ images, first, onClose }: Props) {
   );
 }
 
-/** On white, as on the portal: a puzzle drawn in black on a clear ground would vanish otherwise. */
-function WholeImage(image: { fileName: string; label: string }) {
-  const [room, setRoom] = useState({ width: 0, height: 0 });
-  const [shape, setShape] = useState<number>();
-  const width = Math.min(room.width, room.height * (shape ?? 1));
-  const paper = shape
-    ? { width, height: width / shape, backgroundColor: PALETTES.light.card }
-    : room;
+/** The background is white, as on the portal, so a black drawing with transparency stays visible. */
+function FittedImage(image: { fileName: string; label: string }) {
+  const [containerSize, setContainerSize] = useState({ width: 0, height: 0 });
+  const [aspectRatio, setAspectRatio] = useState<number>();
+  const width = Math.min(containerSize.width, containerSize.height * (aspectRatio ?? 1));
+  const frameStyle = aspectRatio
+    ? { width, height: width / aspectRatio, backgroundColor: PALETTES.light.card }
+    : { ...containerSize, opacity: 0 };
   return (
     <View
-      style={styles.room}
+      style={styles.container}
       onLayout={({ nativeEvent: { layout } }) =>
-        setRoom({ width: layout.width, height: layout.height })
+        setContainerSize({ width: layout.width, height: layout.height })
       }
     >
-      <View style={paper}>
+      <View style={frameStyle}>
         <SavedImage
           {...image}
-          contentFit="contain"
-          allowDownscaling={false}
-          onLoad={({ source }) => setShape(source.width / source.height)}
+          // Zoom needs the full resolution. With `fill`, Android downscales only a bitmap that
+          // exceeds its 100 MB canvas limit, whereas iOS would downscale to the view's size.
+          contentFit="fill"
+          allowDownscaling={Platform.OS === 'android'}
+          onLoad={({ source }) => setAspectRatio(source.width / source.height)}
         />
       </View>
     </View>
@@ -96,5 +98,5 @@ const styles = StyleSheet.create({
   viewer: { flex: 1, backgroundColor: PALETTES.dark.page },
   bar: { padding: SPACE.lg },
   words: { flex: 1 },
-  room: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  container: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
 });

@@ -13,6 +13,8 @@ const STEPS = [{ name: 'increment' }, { name: 'decrement' }];
 export function RatingField({ control }: { control: Control<LogForm> }) {
   const colors = usePalette();
   const { value, onChange } = useController({ control, name: 'rating' }).field;
+  // The widget reports values outside 0..max when a drag continues past the stars.
+  const setRating = (rating: number) => onChange(Math.min(max, Math.max(0, rating)));
   return (
     <Column gap="xs">
       <Text variant="label">{value > 0 ? `Rating: ${value} of ${max}` : 'Rating (optional)'}</Text>
@@ -27,13 +29,13 @@ export function RatingField({ control }: { control: Control<LogForm> }) {
           aria-valuenow={value}
           accessibilityActions={STEPS}
           onAccessibilityAction={({ nativeEvent: { actionName } }) =>
-            onChange(actionName === 'increment' ? Math.min(max, value + 1) : Math.max(0, value - 1))
+            setRating(actionName === 'increment' ? value + 1 : value - 1)
           }
         >
           <View aria-hidden>
             <StarRating
               rating={value}
-              onChange={onChange}
+              onChange={setRating}
               step="full"
               maxStars={max}
               starSize={HEIGHT.target - 2 * SPACE.xs}
@@ -44,7 +46,7 @@ export function RatingField({ control }: { control: Control<LogForm> }) {
           </View>
         </View>
         {value > 0 && (
-          <IconButton label="Remove rating" icon="close" kind="bare" onPress={() => onChange(0)} />
+          <IconButton label="Remove rating" icon="close" kind="bare" onPress={() => setRating(0)} />
         )}
       </Line>
     </Column>

@@ -5,9 +5,9 @@ import { useStore } from 'zustand';
 import { Column, IconButton, Line, Tag } from '@/components/ui';
 import type { CacheSummary } from '@/lib/caches/cache';
 import {
-  centreTiles,
   clampZoom,
   firstRegion,
+  getCenterTiles,
   regionAround,
   ZOOM,
   type Region,
@@ -36,7 +36,11 @@ export function CacheMap({ caches, size }: { caches: CacheSummary[]; size: Size 
     setRegion(next);
   }, []);
 
-  const hasTiles = isOnline || centreTiles(region).some((tile) => baseMap?.tiles?.isSaved(...tile));
+  const tileCache = baseMap?.tiles;
+  const hasTiles =
+    isOnline ||
+    (tileCache &&
+      getCenterTiles(region, tileCache.maxZoom).some((tile) => tileCache.isSaved(...tile)));
   const tiled = hasTiles ? baseMap : null;
   // When one surface gives way to the other, the new one starts where the old one was looking.
   const [lastTiled, setLastTiled] = useState(tiled);

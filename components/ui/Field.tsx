@@ -27,6 +27,9 @@ export function Field({ label, hideLabel, help, error, literal, ...input }: Fiel
   const styles = useStyles();
   const colors = usePalette();
   const [isFocused, setFocused] = useState(false);
+  // iOS keeps the caret above the keyboard only in a multiline input that does not scroll itself.
+  // A literal field is exempt, because it may hold thousands of pasted codes.
+  const growsWithContent = input.multiline && !literal;
   return (
     <Column gap="xs">
       {!hideLabel && <Text variant="label">{label}</Text>}
@@ -34,6 +37,7 @@ export function Field({ label, hideLabel, help, error, literal, ...input }: Fiel
         aria-label={label}
         placeholderTextColor={colors.inkFaint}
         cursorColor={colors.accent}
+        scrollEnabled={!growsWithContent}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         style={[
@@ -88,8 +92,8 @@ const useStyles = themedStyles((colors) => ({
     color: colors.ink,
     fontSize: TYPE.body.fontSize,
   },
-  multiline: { minHeight: 112, maxHeight: 220, textAlignVertical: 'top' },
-  literal: { fontFamily: MONO_FONT, fontSize: 15 },
+  multiline: { minHeight: 112, textAlignVertical: 'top' },
+  literal: { maxHeight: 220, fontFamily: MONO_FONT, fontSize: 15 },
   focused: {
     borderColor: colors.accent,
     outlineColor: colors.accent,

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { RADIUS, SPACE, themedStyles } from '@/lib/theme';
+import { MOTION_MS, RADIUS, SPACE, themedStyles } from '@/lib/theme';
 
 import { IconButton } from './IconButton';
 import { Line } from './layout';
@@ -14,6 +15,12 @@ interface Props {
   children: ReactNode;
 }
 
+const SLIDE_IN_ANIMATION = {
+  animationName: { from: { transform: [{ translateY: SPACE.xxl }] } },
+  animationDuration: MOTION_MS.quick,
+  animationTimingFunction: 'ease-out' as const,
+};
+
 export function Sheet({ title, onClose, children }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -22,7 +29,8 @@ export function Sheet({ title, onClose, children }: Props) {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      // iOS drops a modal that is presented during the dismissal animation of another.
+      animationType="none"
       aria-label={title}
       onRequestClose={onClose}
     >
@@ -35,7 +43,7 @@ export function Sheet({ title, onClose, children }: Props) {
           onStartShouldSetResponder={() => true}
           onResponderRelease={onClose}
         />
-        <View style={styles.sheet}>
+        <Animated.View style={[styles.sheet, SLIDE_IN_ANIMATION]}>
           <Line style={styles.header}>
             <Text variant="sheetTitle" role="heading" numberOfLines={3} style={styles.title}>
               {title}
@@ -48,7 +56,7 @@ export function Sheet({ title, onClose, children }: Props) {
           >
             {children}
           </ScrollView>
-        </View>
+        </Animated.View>
       </KeyboardAvoidingView>
     </Modal>
   );

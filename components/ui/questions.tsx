@@ -24,7 +24,7 @@ export function QuestionHost({ children }: { children: ReactNode }) {
       new Promise((resolve) => {
         const answer: Parameters<typeof content>[0] = (value) => {
           resolve(value);
-          // iOS cannot open a modal while another closes, so a question that follows reuses this one.
+          // Closing is deferred so that an immediate follow-up `ask` reuses the open modal.
           setTimeout(() => setSheet((shown) => (shown === asked ? null : shown)));
         };
         const asked = (

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { WebView } from 'react-native-webview';
 
 import type { HtmlViewProps } from '../services';
@@ -18,8 +19,14 @@ const BRIDGE = `
   true;`;
 
 export function HtmlView({ html, label, height, onContentHeight, onLink }: HtmlViewProps) {
+  // The view stays blank after the OS terminates its render process, unless it is remounted.
+  const [mountCount, setMountCount] = useState(0);
+  const remountWebView = () => setMountCount(mountCount + 1);
   return (
     <WebView
+      key={mountCount}
+      onContentProcessDidTerminate={remountWebView}
+      onRenderProcessGone={remountWebView}
       accessibilityLabel={label}
       source={{ html }}
       containerStyle={{ flex: 0, height }}

@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { memo, useEffect, useRef, useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import MapView, { Marker, UrlTile } from 'react-native-maps';
 
 import type { Point } from '@/contract/listing';
@@ -34,15 +34,21 @@ const Pin = memo(function Pin({ pin }: { pin: MapPin }) {
   }, []);
   return (
     <Marker
-      accessibilityRole={pin.onPress ? 'button' : 'image'}
-      accessibilityLabel={pin.label}
       coordinate={coordinateOf(pin.point)}
       anchor={{ x: 0.5, y: 0.5 }}
       zIndex={pin.onPress ? 1 : 0}
       tracksViewChanges={!isDrawn}
       onPress={pin.onPress}
     >
-      {pin.look}
+      {/* Android sizes the marker bitmap by its first native child, which must not be flattened. */}
+      <View
+        collapsable={false}
+        accessible
+        role={pin.onPress ? 'button' : 'img'}
+        aria-label={pin.label}
+      >
+        {pin.look}
+      </View>
     </Marker>
   );
 });
@@ -74,6 +80,7 @@ export function createBaseMap(tiles: BuildSettings['tiles']): BaseMap {
           {tiles && (
             <UrlTile
               urlTemplate={tiles.url}
+              maximumNativeZ={tiles.maxZoom}
               tileCachePath={tilePath()}
               tileCacheMaxAge={TILE_FRESH_SECONDS}
               offlineMode={!isOnline}
@@ -88,6 +95,7 @@ export function createBaseMap(tiles: BuildSettings['tiles']): BaseMap {
     },
     tiles: tiles && {
       attribution: tiles.attribution,
+      maxZoom: tiles.maxZoom,
       isSaved: (...tile) => new File(tileFolder(), ...tile.map(String)).exists,
     },
     clearTiles() {

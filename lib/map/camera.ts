@@ -97,11 +97,17 @@ export function scaleBar(region: Region, room: number): { meters: number; width:
   return { meters, width: meters / metersPerPoint };
 }
 
-/** The tiles under the centre that a platform's map may draw, which depends on its screen. */
-export function centreTiles(region: Region): [zoom: number, x: number, y: number][] {
+/**
+ * Returns the tiles that the native map may request for the centre of `region`. Their zoom level
+ * depends on the screen density, and never exceeds `maxZoom`.
+ */
+export function getCenterTiles(
+  region: Region,
+  maxZoom: number,
+): [zoom: number, x: number, y: number][] {
   const { x, y } = flatten(region);
-  return [0, 1, 2].map((finer) => {
-    const zoom = Math.floor(region.zoom) + finer;
+  return [0, 1, 2].map((zoomOffset) => {
+    const zoom = Math.min(maxZoom, Math.floor(region.zoom) + zoomOffset);
     return [zoom, Math.floor(x * 2 ** zoom), Math.floor(y * 2 ** zoom)];
   });
 }

@@ -2,12 +2,14 @@ import { unlessCancelled } from '../async';
 import type { Fix, Stop } from '../services';
 import type { PositionFeed } from './positionFeed';
 
-const PATIENCE_MS = 30_000;
+const FIX_TIMEOUT_MS = 30_000;
 /** A fix from a few seconds ago may be from before the car stopped. */
 const FRESH_MS = 3_000;
 
-const PROBLEMS = {
+const ERROR_MESSAGES = {
   denied: 'Hollowlog may not use your location. Allow it in the phone’s settings.',
+  approximate:
+    'Hollowlog gets only your approximate location. Allow precise location in the phone’s settings.',
   off: 'Location is switched off on this phone.',
   noFix: 'No GPS position came. Move to open sky and try again.',
 };
@@ -17,13 +19,13 @@ export async function locate(feed: PositionFeed, signal: AbortSignal): Promise<F
   const since = Date.now() - FRESH_MS;
   const stops: Stop[] = [];
   const found = new Promise<Fix>((resolve, reject) => {
-    const timer = setTimeout(() => reject(new Error(PROBLEMS.noFix)), PATIENCE_MS);
+    const timer = setTimeout(() => reject(new Error(ERROR_MESSAGES.noFix)), FIX_TIMEOUT_MS);
     // The last refusal may be out of date, so only one from now on counts.
     feed.store.setState(({ access }) => ({ access: access === 'granted' ? access : 'unknown' }));
     stops.push(
       () => clearTimeout(timer),
       feed.store.subscribe(({ access, fix }) => {
-        if (access === 'denied' || access === 'off') reject(new Error(PROBLEMS[access]));
+        if (access !== 'granted' && access !== 'unknown') reject(new Error(ERROR_MESSAGES[access]));
         else if (fix && fix.time >= since) resolve(fix);
       }),
       feed.follow('good'),

@@ -7,7 +7,8 @@ import { shareWhileUsed } from './demand';
 export type Accuracy = Parameters<LocationService['watch']>[0];
 
 export interface PositionState {
-  access: 'unknown' | 'granted' | 'denied' | 'off';
+  /** `approximate` fixes are off by kilometres, so they are not used. */
+  access: 'unknown' | 'granted' | 'approximate' | 'denied' | 'off';
   fix: Fix | null;
   isOld: boolean;
 }
@@ -38,7 +39,10 @@ export function createPositionFeed(location: LocationService) {
       hasAsked = true;
       permission = await location.requestPermission();
     }
-    return permission.granted ? 'granted' : 'denied';
+    if (!permission.granted) return 'denied';
+    const isApproximate =
+      permission.android?.accuracy === 'coarse' || permission.ios?.accuracy === 'reduced';
+    return isApproximate ? 'approximate' : 'granted';
   }
 
   async function adjustWatch() {

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import StarRating from 'react-native-star-rating-widget';
 
 import { writeLogAutosave } from '@/lib/logs/logAutosave';
 import { addLog } from '@/lib/logs/ownLogs';
@@ -51,6 +52,16 @@ test('typed text is not lost to going back, and a double tap saves one draft', a
   expect(phone.rows('own_logs')).toMatchObject([
     { text: 'Długa opowieść', state: 'draft', account_name: 'ala' },
   ]);
+});
+
+test.each([
+  [7, 'Rating: 5 of 5'],
+  [-2, 'Rating (optional)'],
+])('a drag to star %d is clamped to the rating range', async (draggedRating, expectedLabel) => {
+  await open('/cache/OP0001/new-log');
+  fireEvent(screen.UNSAFE_getByType(StarRating), 'change', draggedRating);
+  await settle();
+  expect(screen.getByText(expectedLabel)).toBeTruthy();
 });
 
 describe('autosave of a new log', () => {

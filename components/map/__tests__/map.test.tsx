@@ -50,7 +50,11 @@ test('a tap on a cluster zooms in, and a marker’s callout leads to the cache',
 
 test('offline, saved tiles show with their credit, and the grid takes over where there are none', async () => {
   new File(Paths.document, 'tiles/15/18296/10787').create({ intermediates: true });
-  const tiles = { url: 'https://tiles.example/{z}/{x}/{y}.png', attribution: '© Tiles' };
+  const tiles = {
+    url: 'https://tiles.example/{z}/{x}/{y}.png',
+    attribution: '© Tiles',
+    maxZoom: 18,
+  };
   const phone = await open([listing('OP0001', HOME)], createBaseMap(tiles));
   act(() => phone.setOnline(false));
   expect(screen.UNSAFE_getByType(UrlTile).props).toMatchObject({

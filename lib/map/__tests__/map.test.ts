@@ -5,9 +5,9 @@ import { HOME, listing, manyListings, northOfHome } from '@/test/support/listing
 
 import {
   boundsOf,
-  centreTiles,
   firstRegion,
   flatten,
+  getCenterTiles,
   regionAround,
   scaleBar,
   unflatten,
@@ -27,7 +27,7 @@ test('the projection can be undone', () => {
 });
 
 test('tiles are numbered as tile servers number them', () => {
-  expect(centreTiles({ lat: 52.23, lon: 21.01, zoom: 10.4 })[0]).toEqual([10, 571, 337]);
+  expect(getCenterTiles({ lat: 52.23, lon: 21.01, zoom: 10.4 }, 18)[0]).toEqual([10, 571, 337]);
 });
 
 test('a region around points holds them all', () => {
@@ -68,4 +68,9 @@ test('a cluster opens by zooming in, or as a list when its caches share one spot
   const together = clusterCaches([listing('OP0001', HOME), listing('OP0002', HOME)]);
   const [stack] = together.visibleIn({ ...HOME, zoom: 10 }, SIZE);
   expect(together.open(stack.id).caches).toHaveLength(2);
+});
+
+test('center tiles never exceed the maximum zoom of the tile server', () => {
+  const tiles = getCenterTiles({ lat: 52.23, lon: 21.01, zoom: 20 }, 10);
+  expect(tiles).toEqual(Array(3).fill([10, 571, 337]));
 });

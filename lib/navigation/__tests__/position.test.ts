@@ -55,6 +55,16 @@ test('permission is asked for once, and granting it later takes effect', async (
   expect(feed.store.getState()).toMatchObject({ access: 'granted', fix: HOME });
 });
 
+test.each([{ android: { accuracy: 'coarse' } }, { ios: { accuracy: 'reduced' } }])(
+  'a permission with %j is reported as approximate and yields no fix',
+  async (details) => {
+    gps.permission = async () => ({ granted: true, canAskAgain: true, ...details });
+    feed.follow('good');
+    await pass();
+    expect(feed.store.getState()).toMatchObject({ access: 'approximate', fix: null });
+  },
+);
+
 test('a fix grows old, and switching location off takes it away', async () => {
   feed.follow('good');
   await pass(10_000);
