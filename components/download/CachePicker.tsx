@@ -14,25 +14,26 @@ export function CachePicker({ control }: { control: Control<DownloadForm> }) {
     fieldState: { error },
   } = useController({
     control,
-    name: 'cache',
+    name: 'cacheCode',
     rules: { required: 'Choose a cache to search around.' },
   });
+  const selectedCache = caches.find((cache) => cache.code === value);
 
-  async function choose() {
+  async function chooseCache() {
     const cache = await ask<CacheSummary>('Search around', (answer) => (
       <CacheChoices caches={caches} onChoose={answer} />
     ));
-    if (cache) onChange(cache);
+    if (cache) onChange(cache.code);
   }
 
   return (
     <Column gap="xs">
       <Rows>
         <ListRow
-          label={value?.name ?? 'Choose a cache'}
-          detail={value?.code}
+          label={selectedCache?.name ?? 'Choose a cache'}
+          detail={selectedCache?.code}
           end={<Icon name="chevron-down" color="inkSoft" />}
-          onPress={() => void choose()}
+          onPress={() => void chooseCache()}
         />
       </Rows>
       {error && (

@@ -13,7 +13,7 @@ import {
 import { codeListProblem } from '@/lib/download/codeList';
 import { readPattern, readRadiusKm, type DownloadForm } from '@/lib/download/downloadForm';
 import { useSession } from '@/lib/session/useSession';
-import { typedNumber } from '@/lib/text/typed';
+import { parseInteger } from '@/lib/text/typed';
 
 import { CachePicker } from './CachePicker';
 
@@ -93,10 +93,13 @@ function NearbyFields({ control }: Props) {
             label="Limit"
             help={`${nearbyCaches.min} to ${nearbyCaches.max}, nearest first`}
             inputMode="numeric"
-            problem={(text) => wholeRangeProblem(typedNumber(text), nearbyCaches)}
+            problem={(text) => wholeRangeProblem(parseInteger(text), nearbyCaches)}
           />
         </Column>
       </Line>
+      <Text variant="meta" color="inkSoft">
+        Disabled and archived caches are left out.
+      </Text>
     </>
   );
 }

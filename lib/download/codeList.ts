@@ -16,7 +16,7 @@ const PUNCTUATION = /[./:!?&+*#•·–—]+/;
 const LIST_MARKER = /^ *(?:\d{1,4}[.)]|-)|(?<= )-(?= )/gm;
 const LINK = /^(?:https?:\/\/|[\w.-]{1,253}(?:\.[a-z]{2,}|:\d+)\/)/i;
 /** A portal link has its code in `wp=`, or as the whole of its path. */
-const CODE_IN_LINK = /[?&](?:wp|waypoint)=(\w+)|^(?:\w+:\/\/)?[^/]+\/(\w+)\/?(?:[?#]|[.!]?$)/i;
+const CODE_IN_LINK = /[?&](?:wp|waypoint)=(\w+)|^(?:\w+:\/\/)?[^/]+\/(\w+)\/?(?:[?#]|[.!:]*$)/i;
 
 function readCode(text: string): string | Skipped {
   const reason = codeProblem(text.toUpperCase());
@@ -37,6 +37,8 @@ export function readCodeList(pasted: string): { codes: string[]; skipped: Skippe
   const plain = withoutInvisibles(pasted)
     .normalize('NFKC')
     .replaceAll('&amp;', '&')
+    // A URL may directly follow a code or a label, as in "Link:https://…".
+    .replace(/(?<!=)https?:\/\//gi, ' $&')
     .replace(LIST_MARKER, '');
   for (const read of plain.split(SEPARATORS).flatMap(readWord)) {
     if (typeof read === 'string') codes.add(read);

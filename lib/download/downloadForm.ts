@@ -2,14 +2,14 @@
 import type { Point } from '@/contract/listing';
 import { namePatternProblem } from '@/contract/rules';
 
-import type { CacheSummary } from '../caches/cache';
+import { readCache } from '../caches/readCaches';
 import { requirePoint } from '../geo';
 import { readCodeList, type Skipped } from './codeList';
 import { download, type DownloadControl, type DownloadResult } from './download';
 import { locate } from '../navigation/locate';
 import { retrying } from '../portal/retrying';
 import type { Runtime } from '../runtime';
-import { tidyLine, typedNumber } from '../text/typed';
+import { parseInteger, tidyLine, typedNumber } from '../text/typed';
 
 export interface DownloadForm {
   mode: 'codes' | 'name' | 'nearby' | 'watchlist';
@@ -18,7 +18,7 @@ export interface DownloadForm {
   center: 'gps' | 'coordinates' | 'address' | 'cache';
   coordinates: string;
   address: string;
-  cache: CacheSummary | null;
+  cacheCode: string;
   radius: string;
   limit: string;
 }
@@ -30,7 +30,7 @@ export const EMPTY_FORM: DownloadForm = {
   center: 'gps',
   coordinates: '',
   address: '',
-  cache: null,
+  cacheCode: '',
   radius: '5',
   limit: '100',
 };
@@ -54,14 +54,18 @@ export const readPattern = (text: string) =>
 
 export const readRadiusKm = (text: string) => typedNumber(text.replace(/km\s*$/i, ''));
 
-async function centerOf(
+async function resolveCenter(
   runtime: Runtime,
   form: DownloadForm,
   signal: AbortSignal,
 ): Promise<{ center: Point; place?: string }> {
   if (form.center === 'gps') return { center: await locate(runtime.position, signal) };
   if (form.center === 'coordinates') return { center: requirePoint(form.coordinates) };
-  if (form.center === 'cache' && form.cache) return { center: form.cache };
+  if (form.center === 'cache') {
+    const cache = await readCache(runtime.db, form.cacheCode);
+    if (!cache) throw new Error(`${form.cacheCode} is no longer saved. Choose another cache.`);
+    return { center: cache };
+  }
 
   const text = tidyLine(form.address);
   const { place } = await retrying(runtime.queryClient, signal, () =>
@@ -94,9 +98,9 @@ export async function downloadFromForm(
       };
     }
     case 'nearby': {
-      const { center, place } = await centerOf(runtime, form, control.signal);
-      const reach = { radiusKm: readRadiusKm(form.radius), limit: typedNumber(form.limit) };
-      const result = await download(runtime, { mode, center, ...reach }, control);
+      const { center, place } = await resolveCenter(runtime, form, control.signal);
+      const searchArea = { radiusKm: readRadiusKm(form.radius), limit: parseInteger(form.limit) };
+      const result = await download(runtime, { mode, center, ...searchArea }, control);
       return { ...result, place, moreAdvice: 'These are the nearest.' };
     }
     case 'watchlist':

@@ -4,7 +4,18 @@ import { withoutInvisibles } from '../text/typed';
 /** Thrown with the words to show when text cannot be read without guessing. */
 export class Unreadable extends Error {}
 
+/** Words that name an axis or a hemisphere change the result, so they are never part of a label. */
+const LABEL_WORD = String.raw`(?!(?:[NSEW]|LAT|LON|LONG?LAT|LNGLAT|XY)(?!\p{L}))\p{L}+`;
+
+/** Matches the prefix of "Final: 52…", "Stage 2: 52…" and "Parking N 52…", but not "GPS 52:13…". */
+const LEADING_LABEL = new RegExp(
+  String.raw`^(?=\p{L}{2})${LABEL_WORD}(?: ${LABEL_WORD})*(?: *:| *\d{1,2} *:(?!\d)| (?=[NS] ?\d))`,
+  'u',
+);
+
 const SPELLINGS: [RegExp, string][] = [
+  // In `geo:0,0?q=lat,lon(label)` the position is in the query.
+  [/^GEO:0,0\?Q=([^(&]*).*$/, '$1'],
   [/^GEO:([^;?]*).*$/, '$1'],
   // Quoted names and values, as in JSON and GPX.
   [/"([A-Z]+)"|(?<=[=:] ?)"([-\d.]+)"/g, '$1$2'],
@@ -12,8 +23,9 @@ const SPELLINGS: [RegExp, string][] = [
   [/(?<![A-Z])(?:LATITUDE|LAT)(?![A-Z])\.? ?[:=]?/g, ' LAT '],
   [/(?<![A-Z])(?:LONGITUDE|LONG|LON|LNG)(?![A-Z])\.? ?[:=]?/g, ' LON '],
   [/(?<![A-Z])(?:(N)ORTH|(S)OUTH|(E)AST|(W)EST)(?![A-Z])/g, '$1$2$3$4'],
-  // A caption in front, such as "Stage 2:".
-  [/^(?! ?(?:LAT|LON) )\p{L}{2}[\p{L} ]*\d{0,2} *:/u, ''],
+  [LEADING_LABEL, ''],
+  // Nautical notation puts the minute mark before the decimals: 13'.917.
+  [/(\d)'(\.\d+)/g, "$1$2'"],
   [/(\d) ?D ?(\d+) ?M ?([\d.,]+) ?S/g, '$1°$2\'$3"'],
   [/(\d) ?(?:DEGREES|DEG|\*)/g, '$1°'],
   [/(\d) ?MIN(?:UTES)?/g, "$1'"],
@@ -23,7 +35,7 @@ const SPELLINGS: [RegExp, string][] = [
   [/([NSEW])[.:=]/g, '$1 '],
   [/(\d):(?=\d)/g, '$1 '],
   // Keyboards put a space after a full stop.
-  [/(\d) ?\. ?(?=\d)/g, '$1.'],
+  [/(\d) ?\. (?=\d)/g, '$1.'],
 ];
 
 /** These are safe only where hemisphere letters say which way each half goes and where it ends. */
@@ -82,7 +94,7 @@ const ambiguousDash = () =>
 
 export const lettersLeft = (letters: string) =>
   new Unreadable(
-    `Letters are left in the coordinates: “${letters}”. If it is a puzzle formula, solve it first.`,
+    `Letters are left in the coordinates: “${letters}”. Remove them, or solve the formula first.`,
   );
 
 /** Gives hemisphere letters, `LAT`, `LON`, `;` for any separator, and numbers with their marks. */

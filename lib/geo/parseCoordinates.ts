@@ -53,6 +53,9 @@ function readings(words: string[]): [Half, Half][] {
 
 function split(words: string[]): [Half, Half] {
   const letters = words.filter((word) => /^[NSEW]$/.test(word));
+  if (/^(?:[NS][EW]){2,}$/.test(letters.join(''))) {
+    throw new Unreadable('There is more than one position here. Keep just one.');
+  }
   if (letters.length > 2) throw lettersLeft(letters.join(' '));
 
   // Two bare whole numbers are a pair, but "52 13.917" may well be a latitude alone.
@@ -60,6 +63,10 @@ function split(words: string[]): [Half, Half] {
   if (alone?.numbers.slice(1).every((number) => parseFloat(number) < 60)) {
     const missing = axisOf(alone) === 'longitude' ? 'latitude' : 'longitude';
     throw new Unreadable(`There is no ${missing}. Give both, with a comma and a space between.`);
+  }
+
+  if (/^[+-]?\d+ ; \d+ (?:; )?[+-]?\d+ ; \d+$/.test(words.join(' '))) {
+    throw new Unreadable('The commas are ambiguous. Use points for decimals.');
   }
 
   const [reading, another] = readings(words);

@@ -18,6 +18,11 @@ export function typedNumber(text: string): number {
   return /^(\d+\.?\d*|\.\d+)$/.test(plain) ? Number(plain) : NaN;
 }
 
+/** Returns NaN unless `text` has digits only, because "1,000" may mean 1 or 1000. */
+export function parseInteger(text: string): number {
+  return /[.,]/.test(text.normalize('NFKC')) ? NaN : typedNumber(text);
+}
+
 /** Letters that Unicode does not take apart into a base letter and an accent. */
 const BASE_LETTERS: Record<string, string> = { ł: 'l', ø: 'o', đ: 'd', ı: 'i', ß: 'ss', æ: 'ae' };
 

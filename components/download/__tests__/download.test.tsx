@@ -1,4 +1,7 @@
+import { router } from 'expo-router';
+
 import { Failure } from '@/contract/failure';
+import { saveManualCache } from '@/lib/caches/manualCaches';
 import { listing } from '@/test/support/listings';
 import { never } from '@/test/support/phone';
 import { act, press, renderApp, screen, type } from '@/test/support/renderApp';
@@ -90,6 +93,25 @@ test.each([
   await type('Address or place', 'rynek');
   await press('Download');
   expect(await screen.findByText(words)).toBeTruthy();
+});
+
+test('Nearby uses the current coordinates of a cache that was edited after selection', async () => {
+  const { portal } = await renderApp({
+    at: '/download',
+    prepare: ({ app }) =>
+      saveManualCache(app.db, { name: 'Car', type: 'Other', description: '', lat: 50, lon: 20 }),
+  });
+  portal.answers.searchNearby = () => NOTHING;
+  await press('Nearby', 'radio');
+  await press('Saved cache', 'radio');
+  await press('Choose a cache');
+  await press(/^Car/);
+
+  act(() => router.navigate('/cache/MY0001/edit'));
+  await type('Coordinates', '51.5, 21.5');
+  await press('Save cache');
+  await press('Download');
+  expect(portal.callsTo('searchNearby')).toMatchObject([{ lat: 51.5, lon: 21.5 }]);
 });
 
 test('the watchlist needs a sign-in', async () => {

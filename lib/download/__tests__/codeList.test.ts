@@ -14,6 +14,8 @@ test.each([
   'ＯＰ０００１，OP8A2BC',
   'OP0001/OP8A2BC',
   'OP0001.OP8A2BC',
+  'https://opencaching.pl/OP0001: https://opencaching.pl/OP8A2BC…',
+  'OP0001:https://opencaching.pl/viewcache.php?wp=OP8A2BC',
   'https://opencaching.pl/viewcache.php?wp=OP0001 https://opencaching.pl/OP8A2BC',
   '<opencaching.pl/op0001/>, m.opencaching.pl/viewcache.php?lang=en&amp;wp=OP8A2BC#log1.',
   'http://127.0.0.1:8082/viewcache.php?wp=OP0001|OP8A2BC',

@@ -1,5 +1,5 @@
 import { formatBearing, formatBytes, formatDistance } from '../format';
-import { fold, typedNumber } from '../typed';
+import { fold, parseInteger, typedNumber } from '../typed';
 
 test.each([
   [0.4, '0 m'],
@@ -37,6 +37,12 @@ test.each([
   ['2 5', NaN],
   ['1,2,3', NaN],
 ])('typed %j is %d', (text, number) => expect(typedNumber(text)).toBe(number));
+
+test.each([
+  [' 20 ', 20],
+  ['1,000', NaN],
+  ['1.000', NaN],
+])('parseInteger(%j) returns %d', (text, expected) => expect(parseInteger(text)).toBe(expected));
 
 test('folding drops case and diacritics, the stroke of ł too', () => {
   expect(fold('ŻÓŁĆ Łąka Straße')).toBe('zolc laka strasse');
