@@ -33,7 +33,7 @@ export async function startRuntime(services: Services) {
     services,
     db,
     settings,
-    here: () => position.store.getState().fix,
+    position: position.store,
   });
   const sendLogs = createLogSync({ db, session, queryClient, jobs });
 

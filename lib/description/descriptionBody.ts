@@ -8,6 +8,7 @@ import type { FileStore } from '../services';
 const MOST_EMBEDDED_BYTES = 12_000_000;
 
 const IMAGE_LINK = '#image-';
+const LINK_OR_IMAGE_TAG = /<a(?: [^>]*)?>|<\/a>|(<img src="[^"]*")([^>]*>)/g;
 
 /** The file id that a tapped link stands for, if it stands for an image. */
 export function linkedImageId(href: string): number | undefined {
@@ -32,37 +33,35 @@ export async function embedImages(files: FileStore, html: string, images: CacheI
   return embedded;
 }
 
-/** Safe HTML with each remote picture swapped for its saved copy, or for words that can be tapped. */
-export function descriptionBody(
+/** Replaces each remote `<img>` in `html` with a viewer link: the saved copy or a placeholder. */
+export function renderDescriptionBody(
   html: string,
   images: CacheImage[],
-  embedded: Record<number, string>,
-  missingText: (image: CacheImage) => string,
+  dataUrls: Record<number, string>,
+  getMissingText: (image: CacheImage) => string,
 ): string {
-  const bySource = new Map(images.map((image) => [sourceOf(image), image]));
-  let openLink = '';
+  const imagesBySource = new Map(images.map((image) => [sourceOf(image), image]));
 
-  return html.replace(
-    /<a(?: [^>]*)?>|<\/a>|(<img src="[^"]*")([^>]*>)/g,
-    (tag, source?: string, rest?: string) => {
-      if (!source) {
-        openLink = tag.startsWith('<a href') ? tag : '';
-        return tag;
-      }
-      const image = bySource.get(source);
-      if (!image) return source.startsWith('<img src="data:') ? tag : '';
+  function renderImageLink(image: CacheImage, tagEnd: string): string {
+    const href = `${IMAGE_LINK}${image.fileId}`;
+    const dataUrl = dataUrls[image.fileId];
+    if (dataUrl)
+      return `<a href="${href}" aria-label="Open image"><img src="${dataUrl}"${tagEnd}</a>`;
+    const savedText = image.isSpoiler ? 'Spoiler. Tap to show' : 'Large image. Tap to open';
+    const text = image.fileName ? savedText : getMissingText(image);
+    return `<a class="placeholder" href="${href}">${escapeHtml(text)}</a>`;
+  }
 
-      const href = `${IMAGE_LINK}${image.fileId}`;
-      const data = embedded[image.fileId];
-      if (data) {
-        const picture = `<img src="${data}"${rest}`;
-        return openLink ? picture : `<a href="${href}" aria-label="Open image">${picture}</a>`;
-      }
-      const savedText = image.isSpoiler ? 'Spoiler. Tap to show' : 'Large image. Tap to open';
-      const text = escapeHtml(image.fileName ? savedText : missingText(image));
-      const placeholder = `<a class="placeholder" href="${href}">${text}</a>`;
-      // Links cannot nest, so the owner's link is closed around the placeholder.
-      return openLink ? `link</a>${placeholder}${openLink}` : placeholder;
-    },
-  );
+  let enclosingLinkTag = '';
+  return html.replace(LINK_OR_IMAGE_TAG, (tag, source: string | undefined, tagEnd: string) => {
+    if (!source) {
+      enclosingLinkTag = tag.startsWith('<a href') ? tag : '';
+      return tag;
+    }
+    const image = imagesBySource.get(source);
+    if (!image) return source.startsWith('<img src="data:') ? tag : '';
+    const imageLink = renderImageLink(image, tagEnd);
+    // Links cannot nest, so the owner's link is closed before the image and reopened after it.
+    return enclosingLinkTag ? `</a>${imageLink} ${enclosingLinkTag}Open link ` : imageLink;
+  });
 }

@@ -1,5 +1,6 @@
 import { LIMITS } from '@/contract/limits';
 
+import { unlessCancelled } from '../async';
 import type { Services } from '../services';
 import type { ImageProblem } from './image';
 import { formatOf } from './imageFormat';
@@ -9,7 +10,7 @@ export type Fetched =
   | { bytes?: undefined; problem: ImageProblem };
 
 /** A slow link may take as long as it needs, as long as bytes keep coming. */
-const SILENCE_MS = 20_000;
+const IDLE_TIMEOUT_MS = 20_000;
 
 const isFinalRefusal = (status: number) => status < 500 && status !== 408 && status !== 429;
 
@@ -28,7 +29,7 @@ async function readBody(response: Response, onBytes: () => void) {
   return bytes;
 }
 
-async function judge(response: Response, onBytes: () => void): Promise<Fetched> {
+async function readImageResponse(response: Response, onBytes: () => void): Promise<Fetched> {
   if (response.status !== 200) {
     return { problem: isFinalRefusal(response.status) ? 'dead' : 'unreachable' };
   }
@@ -45,24 +46,27 @@ async function judge(response: Response, onBytes: () => void): Promise<Fetched> 
   return { bytes, extension: format.extension };
 }
 
-async function attempt(fetch: Services['fetchImage'], url: string, signal: AbortSignal) {
+async function requestImage(fetch: Services['fetchImage'], url: string, signal: AbortSignal) {
   const request = new AbortController();
   const abort = () => {
-    clearTimeout(silence);
+    clearTimeout(idleTimer);
     request.abort();
   };
-  let silence = setTimeout(abort, SILENCE_MS);
-  const keepWaiting = () => {
-    clearTimeout(silence);
-    silence = setTimeout(abort, SILENCE_MS);
+  let idleTimer = setTimeout(abort, IDLE_TIMEOUT_MS);
+  const resetIdleTimer = () => {
+    clearTimeout(idleTimer);
+    idleTimer = setTimeout(abort, IDLE_TIMEOUT_MS);
   };
   signal.addEventListener('abort', abort);
 
   const fetched = await fetch(url, request.signal)
-    .then((response) => judge(response, keepWaiting))
+    // On iOS, `read()` never settles if the connection fails right after the headers.
+    .then((response) =>
+      unlessCancelled(readImageResponse(response, resetIdleTimer), request.signal),
+    )
     .catch((): Fetched => ({ problem: 'unreachable' }));
 
-  clearTimeout(silence);
+  clearTimeout(idleTimer);
   signal.removeEventListener('abort', abort);
   if (fetched.problem) abort();
   return fetched;
@@ -75,8 +79,8 @@ export async function fetchImage(
   signal: AbortSignal,
 ): Promise<Fetched> {
   const secureUrl = url.replace(/^http:(?=\/\/[^/:]+\/)/, 'https:');
-  const first = await attempt(fetch, secureUrl, signal);
+  const first = await requestImage(fetch, secureUrl, signal);
   if (first.bytes || secureUrl === url || signal.aborted) return first;
-  const second = await attempt(fetch, url, signal);
+  const second = await requestImage(fetch, url, signal);
   return second.problem === 'unreachable' ? first : second;
 }

@@ -22,7 +22,10 @@ export async function storeImageLists(tx: Transaction, listings: Listing[]): Pro
   const files = rows.map(({ url }) => ({ url }));
 
   await tx.run(`UPDATE cache_images SET is_replaced = 1 WHERE code IN ${LIST}`, codes);
-  await insertRows(tx, 'image_files', files, 'ON CONFLICT DO NOTHING');
+  // A dead link is retried, because its HTTP error may have been temporary.
+  const retryDeadLinks =
+    "ON CONFLICT DO UPDATE SET state = 'pending', problem = NULL WHERE problem = 'dead'";
+  await insertRows(tx, 'image_files', files, retryDeadLinks);
   await insertRows(tx, 'cache_images', rows);
   await tx.run(
     `DELETE FROM cache_images WHERE code IN ${LIST} AND is_replaced AND (

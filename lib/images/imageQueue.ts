@@ -1,10 +1,9 @@
 import { onlineManager } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
 
-import type { Point } from '@/contract/listing';
-
 import { createQueue } from '../async';
 import type { Database } from '../db/database';
+import type { PositionStore } from '../navigation/positionFeed';
 import type { Services } from '../services';
 import { readBacklog, requestImages, retryUnreachable } from './imageBacklog';
 import { createImageFetcher } from './imageFetcher';
@@ -31,10 +30,10 @@ interface Parts {
   services: Pick<Services, 'imageFiles' | 'fetchImage'>;
   db: Database;
   settings: SettingsKeeper;
-  here: () => Point | null;
+  position: PositionStore;
 }
 
-export function createImageQueue({ services, db, settings, here }: Parts) {
+export function createImageQueue({ services, db, settings, position }: Parts) {
   const files = services.imageFiles;
   const store = createStore<ImageQueueState>(() => ({
     isVerified: false,
@@ -68,7 +67,9 @@ export function createImageQueue({ services, db, settings, here }: Parts) {
     const { imagesOnDemand: onDemand, imagesPaused } = settings.store.getState();
     const { urgent, cannotSave } = store.getState();
     const mayFetch = onlineManager.isOnline() && !cannotSave;
-    const backlog = mayFetch ? await readBacklog(db, { onDemand, here: here() }) : [];
+    const backlog = mayFetch
+      ? await readBacklog(db, { onDemand, here: position.getState().fix })
+      : [];
     if (isStopped) return;
     const first = backlog.filter((job) => urgent.includes(job.id));
     const others = imagesPaused ? [] : backlog.filter((job) => !urgent.includes(job.id));
@@ -121,6 +122,10 @@ export function createImageQueue({ services, db, settings, here }: Parts) {
 
   const subscriptions = [
     onlineManager.subscribe(() => void inTurn(startAfresh, retry, plan)),
+    // The first fix may arrive after the download, and it determines the nearest-first order.
+    position.subscribe((current, previous) => {
+      if (current.fix && !previous.fix && fetcher.remaining() > 0) void inTurn(plan);
+    }),
     settings.store.subscribe((now, before) => {
       const isChanged = (['imagesOnDemand', 'imagesPaused'] as const).some(
         (name) => now[name] !== before[name],

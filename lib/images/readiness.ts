@@ -4,6 +4,7 @@ import { formatBytes, formatCount, plural } from '../text/format';
 /** What a cache lacks for use with no signal. */
 export interface Gap {
   waiting: number;
+  unreachable: number;
   dead: number;
   tooLarge: number;
   cut: number;
@@ -20,12 +21,13 @@ export interface Readiness {
 export async function readReadiness(db: Reader): Promise<Readiness> {
   const [row] = await db.all<Omit<Readiness, 'gaps'> & { gaps: string }>(`
     WITH lacks (code, url, kind) AS (
-      SELECT code, url, coalesce(nullif(problem, 'unreachable'), 'waiting')
+      SELECT code, url, coalesce(problem, 'waiting')
       FROM image_files JOIN cache_images USING (url)
       WHERE state IN ('pending', 'failed') AND NOT is_replaced
       UNION SELECT code, '', 'cut' FROM caches WHERE is_description_cut
     ), gaps AS (
       SELECT code, json_object('waiting', sum(kind = 'waiting'), 'dead', sum(kind = 'dead'),
+        'unreachable', sum(kind = 'unreachable'),
         'tooLarge', sum(kind = 'tooLarge'), 'cut', sum(kind = 'cut')) AS gap
       FROM lacks GROUP BY code
     )
@@ -40,8 +42,9 @@ export const READY = 'Ready offline';
 
 export function describeGap(gap: Gap | undefined): string {
   if (!gap) return READY;
+  const missingCount = gap.waiting + gap.unreachable;
   return [
-    gap.waiting > 0 && `${plural(gap.waiting, 'image')} missing`,
+    missingCount > 0 && `${plural(missingCount, 'image')} missing`,
     gap.dead > 0 && plural(gap.dead, 'dead image link'),
     gap.tooLarge > 0 && `${plural(gap.tooLarge, 'image')} too large`,
     gap.cut > 0 && 'Description cut short',
@@ -62,10 +65,11 @@ export function summarize({ gaps, caches, bytes }: Readiness) {
     headline: `${formatCount(ready)} of ${formatCount(caches)} ready, ${formatBytes(bytes)}`,
     lacks: [
       ...having('waiting', 'images not yet fetched'),
+      ...having('unreachable', 'an image whose site did not answer'),
       ...having('dead', 'an image link that is dead at its source'),
       ...having('tooLarge', 'an image too large to save'),
       ...having('cut', 'a description too long to save whole'),
     ],
-    canGetImages: all.some((gap) => gap.waiting + gap.dead > 0),
+    canGetImages: all.some((gap) => gap.waiting + gap.unreachable + gap.dead > 0),
   };
 }

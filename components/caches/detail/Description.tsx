@@ -4,7 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import { ImageViewer } from '@/components/images/ImageViewer';
 import { Card, Section, Text, useAttempt } from '@/components/ui';
 import { isManual } from '@/lib/caches/cache';
-import { descriptionBody, linkedImageId } from '@/lib/description/descriptionBody';
+import { linkedImageId, renderDescriptionBody } from '@/lib/description/descriptionBody';
 import { descriptionPage } from '@/lib/description/descriptionPage';
 import { useEmbeddedImages } from '@/lib/description/useEmbeddedImages';
 import { useMissingImages } from '@/lib/images/hooks';
@@ -36,7 +36,7 @@ function HtmlDescription({ cache, images }: Props) {
     else if (/^https?:\/\//.test(href)) attempt(() => browser.open(href));
   }
 
-  const body = descriptionBody(cache.description, images, embedded, missing.textFor);
+  const body = renderDescriptionBody(cache.description, images, embedded, missing.textFor);
   return (
     <>
       <HtmlView

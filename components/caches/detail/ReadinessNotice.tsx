@@ -16,6 +16,7 @@ export function ReadinessNotice({ code, images }: { code: string; images: CacheI
   const body = [
     gap.waiting > 0 &&
       (isOnline ? 'Get them before you lose the signal.' : 'They need a connection.'),
+    gap.unreachable > 0 && 'A picture’s site did not answer. Try again later.',
     gap.dead > 0 && 'The site that held the picture no longer gives it out.',
     gap.tooLarge > 0 && `An image may take up to ${formatBytes(LIMITS.imageBytes)}.`,
     gap.cut > 0 && `Only the first ${formatBytes(LIMITS.listingHtmlBytes)} of it were saved.`,

@@ -1,5 +1,5 @@
 import { LIMITS } from '@/contract/limits';
-import sanitizeHtml, { type Attributes, type Tag } from 'sanitize-html';
+import sanitizeHtml, { type Attributes, type Tag, type Transformer } from 'sanitize-html';
 
 import { inlineImage, webUrl, type InlineImage } from './urls';
 
@@ -9,6 +9,8 @@ const TAGS = words(`
   a abbr b big blockquote br caption center cite code col colgroup dd del details div dl dt em
   figcaption figure font h1 h2 h3 h4 h5 h6 hr i img ins kbd li mark ol p pre q s small span strike
   strong sub summary sup table tbody td tfoot th thead tr tt u ul`);
+
+const MEDIA_TAGS = words('audio embed iframe object source video');
 
 const ATTRIBUTES = {
   '*': words('style align title dir bgcolor'),
@@ -32,12 +34,23 @@ const STYLES = Object.fromEntries(
   ),
 );
 
-const EMBEDDED_IMAGE = /^data:image\/[\w+.-]+;base64,/i;
+const EMBEDDED_IMAGE = /^data:image\/[\w+.-]+[;,]/i;
+const CSS_BACKGROUND_URL = /background[\w-]*\s*:[^;]{0,200}?url\(\s*['"]?([^'")]+)/i;
 const NOTHING: Tag = { tagName: 'span', attribs: {} };
 
 function link({ href, ...others }: Attributes, site: string): Tag {
   const url = href?.startsWith('#') ? null : webUrl(href, site);
   return { tagName: 'a', attribs: url ? { href: url, ...others } : others };
+}
+
+/** Media cannot be saved for offline use, so the tag becomes a link to its source. */
+function createMediaLink({ src, data }: Attributes, site: string): Tag {
+  const href = webUrl(src ?? data, site);
+  return href ? { tagName: 'a', attribs: { href }, text: 'Embedded media (online)' } : NOTHING;
+}
+
+function getBackgroundUrl({ background, style = '' }: Attributes, site: string): string | null {
+  return webUrl(background ?? CSS_BACKGROUND_URL.exec(style)?.[1], site);
 }
 
 function withinLimit(html: string): string {
@@ -49,6 +62,8 @@ function withinLimit(html: string): string {
 /** An owner's HTML with nothing left that can run, and nothing that loads but the listed images. */
 export function safeDescription(source: string, site: string) {
   const images: InlineImage[] = [];
+  const backgroundImages: InlineImage[] = [];
+  const transformMedia: Transformer = (_, attributes) => createMediaLink(attributes, site);
   const kept = withinLimit(source);
   const html = sanitizeHtml(kept, {
     allowedTags: TAGS,
@@ -59,20 +74,22 @@ export function safeDescription(source: string, site: string) {
     exclusiveFilter: ({ tag, attribs }) => tag === 'img' && !attribs.src,
     transformTags: {
       a: (_, attributes) => link(attributes, site),
-      iframe: (_, { src }) => {
-        const href = webUrl(src, site);
-        return href ? { tagName: 'a', attribs: { href }, text: 'Embedded page (online)' } : NOTHING;
+      ...Object.fromEntries(MEDIA_TAGS.map((tagName) => [tagName, transformMedia])),
+      '*': (tagName, attribs) => {
+        const url = getBackgroundUrl(attribs, site);
+        if (url) backgroundImages.push({ url, caption: 'Background of the description' });
+        return { tagName, attribs };
       },
       img: (tagName, attributes) => {
         const { src = '', ...others } = attributes;
         const image = inlineImage(attributes, site);
         if (image) images.push(image);
-        const safeSource = image?.url ?? (EMBEDDED_IMAGE.test(src) ? src : '');
+        const safeSource = image?.url ?? (EMBEDDED_IMAGE.test(src.trim()) ? src.trim() : '');
         return { tagName, attribs: { src: safeSource, ...others } };
       },
     },
   });
-  return { html, images, isCut: kept.length < source.length };
+  return { html, images, backgroundImages, isCut: kept.length < source.length };
 }
 
 /** Text and links alone. */

@@ -15,6 +15,7 @@ export function webUrl(address: string | undefined, site: string): string | null
 }
 
 export function inlineImage(attributes: Record<string, string>, site: string): InlineImage | null {
-  const url = webUrl(attributes.src, site);
+  const firstSrcsetUrl = attributes.srcset?.trim().split(/,?\s/)[0];
+  const url = webUrl(attributes.src || firstSrcsetUrl, site);
   return url ? { url, caption: (attributes.alt || attributes.title || '').trim() } : null;
 }

@@ -1,7 +1,7 @@
 import { PALETTES } from '@/lib/theme/tokens';
 import { image } from '@/test/support/listings';
 
-import { descriptionBody, embedImages, linkedImageId } from '../descriptionBody';
+import { embedImages, linkedImageId, renderDescriptionBody } from '../descriptionBody';
 import { descriptionPage } from '../descriptionPage';
 
 const files = { base64: async () => 'QUJD' };
@@ -9,22 +9,33 @@ const saved = (fileId, url, traits) =>
   image(url, { fileId, fileName: `${fileId}.png`, bytes: 3, ...traits });
 
 async function bodyOf(html, images) {
-  return descriptionBody(html, images, await embedImages(files, html, images), () => 'Not <here>');
+  return renderDescriptionBody(
+    html,
+    images,
+    await embedImages(files, html, images),
+    () => 'Not <here>',
+  );
 }
 
-test('a saved picture is embedded, and opens the viewer unless the owner linked it', async () => {
-  const picture = '<img src="https://a.example/a.jpg?x=1&amp;y=$2" alt="plan" />';
-  const embedded = '<img src="data:image/png;base64,QUJD" alt="plan" />';
-  const body = await bodyOf(`${picture}<a href="https://b.example/">${picture}</a>`, [
-    saved(7, 'https://a.example/a.jpg?x=1&y=$2'),
-  ]);
-  expect(body).toBe(
-    `<a href="#image-7" aria-label="Open image">${embedded}</a><a href="https://b.example/">${embedded}</a>`,
-  );
-  expect([linkedImageId('#image-7'), linkedImageId('https://b.example/#image-7')]).toEqual([
-    7,
-    undefined,
-  ]);
+const IMAGE_TAG = '<img src="https://a.example/a.jpg?x=1&amp;y=$2" alt="plan" />';
+const SAVED_IMAGE = saved(7, 'https://a.example/a.jpg?x=1&y=$2');
+const VIEWER_LINK =
+  '<a href="#image-7" aria-label="Open image"><img src="data:image/png;base64,QUJD" alt="plan" /></a>';
+
+test('a saved image is embedded as a link to the viewer', async () => {
+  expect(await bodyOf(IMAGE_TAG, [SAVED_IMAGE])).toBe(VIEWER_LINK);
+});
+
+test('a linked image opens the viewer, and the original link follows it', async () => {
+  const body = await bodyOf(`<a href="https://b.example/">${IMAGE_TAG}</a>`, [SAVED_IMAGE]);
+  expect(body).toContain(`</a>${VIEWER_LINK} <a href="https://b.example/">Open link </a>`);
+});
+
+test.each([
+  ['#image-7', 7],
+  ['https://b.example/#image-7', undefined],
+])('linkedImageId(%j) returns %s', (href, expected) => {
+  expect(linkedImageId(href)).toBe(expected);
 });
 
 test.each([

@@ -2,7 +2,7 @@ import { renameSync } from 'node:fs';
 
 import { deleteCache } from '@/lib/caches/deleteCache';
 import { image, listing, manyListings, northOfHome, pictureAt } from '@/test/support/listings';
-import { never } from '@/test/support/phone';
+import { never, until } from '@/test/support/phone';
 import { eventually, gate, setup } from '@/test/support/setup';
 
 import { readCacheImages } from '../imageLists';
@@ -82,6 +82,42 @@ test('a dead link is told apart from an image that has not arrived', async () =>
   await phone.app.images.getMissing();
   await phone.imagesSettled();
   expect(await stateOf(phone, 'OP0001')).toBe('Ready offline');
+});
+
+test('the summary distinguishes an unreachable host from an image that was not requested', async () => {
+  const phone = await setup();
+  troubleHost(phone, () => Promise.reject(new Error('ENOTFOUND')));
+  await phone.save(pictured('OP0001', 'a'));
+  const { lacks } = summarize(await readReadiness(phone.app.db));
+  expect(lacks).toEqual(['1 cache with an image whose site did not answer']);
+});
+
+test('downloading a cache again retries its dead image link', async () => {
+  const phone = await setup();
+  const restoreHost = troubleHost(phone, () => ({ status: 403 }));
+  await phone.save(pictured('OP0001', 'a'));
+  restoreHost();
+  await phone.save(pictured('OP0001', 'a'));
+  expect(await stateOf(phone, 'OP0001')).toBe('Ready offline');
+});
+
+test('the first GPS fix reorders the queue by distance', async () => {
+  const phone = await setup();
+  const responseGate = gate();
+  troubleHost(phone, () => responseGate.opened);
+  const farthestFirst = manyListings(9, (index) => ({
+    ...northOfHome(4000 - index * 100),
+    images: [image(at(index))],
+  }));
+  phone.portal.offer(...farthestFirst);
+  await phone.download(farthestFirst.map(({ code }) => code));
+  await until(phone.app.images.store, (queue) => queue.remaining === 9);
+
+  phone.app.position.store.setState({ fix: northOfHome(0) });
+  await new Promise((resolve) => phone.app.images.store.subscribe(resolve));
+  responseGate.open();
+  await phone.imagesSettled();
+  expect(phone.imagesFetched.slice(6)).toEqual([at(8), at(7), at(6)]);
 });
 
 test('a replaced image stays until its replacement is whole', async () => {

@@ -35,13 +35,31 @@ test.each([
   ['<meta http-equiv="refresh" content="0;url=x"><base href="x"><link href="x">a', 'a'],
   [
     '<iframe src="//video.example/1"></iframe>a',
-    '<a href="https://video.example/1">Embedded page (online)</a>a',
+    '<a href="https://video.example/1">Embedded media (online)</a>a',
+  ],
+  [
+    '<audio controls><source src="a.mp3"></audio>b',
+    '<span><a href="https://portal.example/a.mp3">Embedded media (online)</a></span>b',
+  ],
+  ['<img srcset="a.png 1x, b.png 2x">', '<img src="https://portal.example/a.png" />'],
+  [
+    '<img src=" data:image/png;charset=utf-8;base64,QUJD">',
+    '<img src="data:image/png;charset=utf-8;base64,QUJD" />',
   ],
   [
     '<img src="data:image/gif;base64,R0lG"><img src="data:text/html,x">',
     '<img src="data:image/gif;base64,R0lG" />',
   ],
 ])('%s is cleaned', (html, expected) => expect(clean(html)).toBe(expected));
+
+test.each([
+  '<table background="a.png"></table>',
+  `<p style="color: red; background: #fff url('a.png') no-repeat">text</p>`,
+  '<div style="background-image:url(a.png)">text</div>',
+])('the background image of %s is collected', (html) => {
+  const { backgroundImages } = safeDescription(html, SITE);
+  expect(backgroundImages).toMatchObject([{ url: 'https://portal.example/a.png' }]);
+});
 
 test('no soup of tags leaves anything that can run, or load what is not a listed image', () => {
   const piece = fc.constantFrom(
