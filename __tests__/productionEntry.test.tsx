@@ -1,15 +1,19 @@
-import { registerRootComponent } from 'expo';
 import { Directory, Paths } from 'expo-file-system';
 import { Accuracy, watchPositionAsync } from 'expo-location';
 import { setItemAsync } from 'expo-secure-store';
+import { AppRegistry } from 'react-native';
 import { WebView } from 'react-native-webview';
 
 import { image, listing } from '@/test/support/listings';
 import { press, render, screen, type, waitFor } from '@/test/support/renderApp';
 
-// Only the native halves are replaced. The entry, every adapter and Firebase's SDK are the real ones.
+// Only native modules are mocked. The entry point, the adapters and the Firebase SDK are real.
 jest.mock('@expo/metro-runtime', () => ({}));
-jest.mock('expo/src/launch/registerRootComponent');
+jest.mock('@react-native-community/datetimepicker', () => () => null);
+jest.mock('expo-sensors', () => {
+  const { fakeSensor } = jest.requireActual('@/test/support/sensors');
+  return { Accelerometer: fakeSensor(), Magnetometer: fakeSensor() };
+});
 jest.mock('expo-constants', () => ({
   expoConfig: { scheme: 'hollowlog', extra: { firebase: { apiKey: 'key', projectId: 'real' } } },
 }));
@@ -67,9 +71,11 @@ test('the production entry boots, downloads a cache through the phone’s module
     status: 200,
     json: async () => GOOGLE[url],
   }));
+  const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
   jest.requireActual('../index');
-  const [[Hollowlog]] = registerRootComponent.mock.calls;
-  render(<Hollowlog />);
+  const [, getRootComponent] = registerComponent.mock.lastCall;
+  const RootComponent = getRootComponent();
+  render(<RootComponent />);
   await press('Download caches');
   expect(fetch).not.toHaveBeenCalled();
 

@@ -1,6 +1,7 @@
-import type { Firebase } from '@/lib/portal/cloudPortal';
 import { connectAuthEmulator } from 'firebase/auth';
 import { connectFunctionsEmulator } from 'firebase/functions';
+
+import type { Firebase } from '@/lib/portal/cloudPortal';
 
 import { PROJECT_ID, type Ports } from './stack/ports';
 

@@ -1,11 +1,12 @@
 import '@expo/metro-runtime';
 import './panel/frame.css';
 
-import { App } from '@/App';
-import { isSignInCallback } from '@/lib/session/callback';
 import { registerRootComponent } from 'expo';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { createPortal } from 'react-dom';
+
+import { App } from '@/App';
+import { isSignInCallback } from '@/lib/session/callback';
 
 import { browserServices } from './browser/services';
 import { Panel } from './panel/Panel';

@@ -1,5 +1,6 @@
-import type { HtmlViewProps } from '@/lib/services';
 import type { SyntheticEvent } from 'react';
+
+import type { HtmlViewProps } from '@/lib/services';
 
 export function HtmlView({ html, label, height, onContentHeight, onLink }: HtmlViewProps) {
   function connect({

@@ -1,9 +1,10 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { browserLocalPersistence } from 'firebase/auth';
+
 import { browser } from '@/lib/device/browser';
 import { languages } from '@/lib/device/languages';
 import { createCloudPortal, startFirebase } from '@/lib/portal/cloudPortal';
 import type { KeyValueStore, Services } from '@/lib/services';
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { browserLocalPersistence } from 'firebase/auth';
 
 import { EMULATED_PROJECT, onEmulators } from '../emulatedFirebase';
 import { openDatabase } from './database';

@@ -1,6 +1,7 @@
-import type { Point } from '@/contract/listing';
 import { persist } from 'zustand/middleware';
 import { createStore } from 'zustand/vanilla';
+
+import type { Point } from '@/contract/listing';
 
 import { START_POINT } from '../portal/samples/guide';
 

@@ -1,8 +1,9 @@
-import type { Point } from '@/contract/listing';
-import { formatCoordinates } from '@/lib/geo';
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
+
+import type { Point } from '@/contract/listing';
+import { formatCoordinates } from '@/lib/geo';
 
 import { approach, findGoal, travel } from './travel';
 import { simulator, type World } from '../browser/simulator';

@@ -1,10 +1,11 @@
 import '@expo/metro-runtime';
 
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+
 import { App } from '@/App';
 import { deviceServices } from '@/lib/device';
 import { startFirebase } from '@/lib/portal/cloudPortal';
-import { registerRootComponent } from 'expo';
-import Constants from 'expo-constants';
 
 import { EMULATED_PROJECT, onEmulators } from '../emulatedFirebase';
 import { portsFrom } from '../stack/ports';

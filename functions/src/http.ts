@@ -1,5 +1,6 @@
-import { Failure } from '@/contract/failure';
 import type { z } from 'zod';
+
+import { Failure } from '@/contract/failure';
 
 export interface Reply {
   status: number;

@@ -95,6 +95,9 @@ export async function tour(app, look) {
   await app.tap('Save cache');
   await stop('manual-cache', app.text('Enter a name.'));
 
+  await page.goto('/cache/OP9999');
+  await stop('not-found', app.text('This cache is not saved on this phone'));
+
   await app.restartOffline();
   await app.tab('Download');
   await stop('download-offline', app.text('You are offline'));

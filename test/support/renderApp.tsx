@@ -4,6 +4,7 @@ import { AppState, Platform, View } from 'react-native';
 
 import { createPhone } from './phone';
 import { App } from '../../App';
+import { delay } from '../../lib/async';
 
 export { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 
@@ -11,12 +12,17 @@ configure({ asyncUtilTimeout: 20_000 });
 
 let phone;
 afterEach(async () => {
-  await settle();
+  await flushUpdates();
   cleanup();
   phone?.discard();
 });
 
-export const settle = () => act(() => new Promise((resolve) => setTimeout(resolve, 20)));
+/** Each dependent query needs one timer tick and one render, so a single `act` is not enough. */
+const FLUSH_ROUND_COUNT = 8;
+
+export async function flushUpdates() {
+  for (let round = 0; round < FLUSH_ROUND_COUNT; round++) await act(() => delay(1));
+}
 
 const VIEWS = {
   HtmlView: (props) => <View testID="html-view" {...props} />,
@@ -37,18 +43,18 @@ export async function renderApp({ listings = [], prepare, at, services } = {}) {
   render(<App services={{ ...phone.services(), ...VIEWS, ...services }} />);
   await screen.findAllByRole('heading');
   if (at) act(() => router.navigate(at));
-  await settle();
+  await flushUpdates();
   return phone;
 }
 
 export async function press(name, role = 'button') {
   fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
-  await settle();
+  await flushUpdates();
 }
 
 export async function type(label, text) {
   fireEvent.changeText((await screen.findAllByLabelText(label)).at(-1), text);
-  await settle();
+  await flushUpdates();
 }
 
 const appStateListeners = new Set();
@@ -60,5 +66,5 @@ AppState.addEventListener = (_, listener) => {
 export async function sendAppTo(state) {
   AppState.currentState = state;
   act(() => appStateListeners.forEach((listener) => listener(state)));
-  await settle();
+  await flushUpdates();
 }

@@ -5,7 +5,7 @@ import {
   press,
   renderApp,
   screen,
-  settle,
+  flushUpdates,
   type,
   waitFor,
 } from '@/test/support/renderApp';
@@ -122,7 +122,7 @@ test.each(['dd', 'ddm', 'dms'])(
       expect(await screen.findByText('<b>a</b>')).toBeTruthy();
       await press('Back');
     }
-    await settle();
+    await flushUpdates();
     expect(phone.rows('caches')).toMatchObject(points);
   },
 );

@@ -4,7 +4,15 @@ import StarRating from 'react-native-star-rating-widget';
 import { writeLogAutosave } from '@/lib/logs/logAutosave';
 import { addLog } from '@/lib/logs/ownLogs';
 import { draft, listing } from '@/test/support/listings';
-import { act, fireEvent, press, renderApp, screen, settle, type } from '@/test/support/renderApp';
+import {
+  act,
+  fireEvent,
+  press,
+  renderApp,
+  screen,
+  flushUpdates,
+  type,
+} from '@/test/support/renderApp';
 
 const BARTEK = { id: 'id-bartek', name: 'bartek' };
 
@@ -23,7 +31,7 @@ function open(at, ...logs) {
 async function pickDate(date) {
   await press(/^\d+ \w+ \d{4}$/);
   fireEvent(screen.getByTestId('date-picker'), 'done', date);
-  await settle();
+  await flushUpdates();
 }
 
 test('the template counts this find, and follows date and type until the text is changed', async () => {
@@ -60,7 +68,7 @@ test.each([
 ])('a drag to star %d is clamped to the rating range', async (draggedRating, expectedLabel) => {
   await open('/cache/OP0001/new-log');
   fireEvent(screen.UNSAFE_getByType(StarRating), 'change', draggedRating);
-  await settle();
+  await flushUpdates();
   expect(screen.getByText(expectedLabel)).toBeTruthy();
 });
 

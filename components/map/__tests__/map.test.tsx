@@ -9,7 +9,7 @@ import {
   press,
   renderApp,
   screen,
-  settle,
+  flushUpdates,
   waitFor,
 } from '@/test/support/renderApp';
 
@@ -18,7 +18,7 @@ async function open(listings, baseMap) {
   fireEvent(await screen.findByTestId('map-room'), 'layout', {
     nativeEvent: { layout: { width: 390, height: 700 } },
   });
-  await settle();
+  await flushUpdates();
   return phone;
 }
 

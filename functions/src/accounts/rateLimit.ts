@@ -1,6 +1,7 @@
+import { FieldValue } from 'firebase-admin/firestore';
+
 import { Failure } from '@/contract/failure';
 import { LIMITS } from '@/contract/limits';
-import { FieldValue } from 'firebase-admin/firestore';
 
 import { expiringIn, ownDocument } from './documents';
 

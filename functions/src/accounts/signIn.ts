@@ -1,8 +1,9 @@
-import type { CallInput, CallOutput } from '@/contract/calls';
-import { failedWith, Failure } from '@/contract/failure';
 import { getAuth } from 'firebase-admin/auth';
 import { Timestamp } from 'firebase-admin/firestore';
 import { z } from 'zod';
+
+import type { CallInput, CallOutput } from '@/contract/calls';
+import { failedWith, Failure } from '@/contract/failure';
 
 import type { Caller } from '../calls/callable';
 import { signInCallbacks } from '../config';

@@ -1,9 +1,10 @@
-import { FUNCTIONS_REGION, type CallInput, type CallName, type CallOutput } from '@/contract/calls';
-import { Failure } from '@/contract/failure';
-import { LIMITS } from '@/contract/limits';
 import compression from 'compression';
 import { FirebaseAuthError, getAuth } from 'firebase-admin/auth';
 import { onCall, type CallableRequest, type Request } from 'firebase-functions/https';
+
+import { FUNCTIONS_REGION, type CallInput, type CallName, type CallOutput } from '@/contract/calls';
+import { Failure } from '@/contract/failure';
+import { LIMITS } from '@/contract/limits';
 
 import { countCall } from '../accounts/rateLimit';
 import { consumerSecret } from '../config';

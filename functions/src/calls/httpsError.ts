@@ -1,6 +1,7 @@
-import { Failure, type FailureKind } from '@/contract/failure';
 import { HttpsError, type FunctionsErrorCode } from 'firebase-functions/https';
 import { error as logError } from 'firebase-functions/logger';
+
+import { Failure, type FailureKind } from '@/contract/failure';
 
 const CODES: Partial<Record<FailureKind, FunctionsErrorCode>> = {
   invalidInput: 'invalid-argument',

@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import { LOG_TYPES, type CallInput, type CallName, type LogSubmission } from '@/contract/calls';
 import { LIMITS, type Range } from '@/contract/limits';
 import {
@@ -8,7 +10,6 @@ import {
   rangeProblem,
   wholeRangeProblem,
 } from '@/contract/rules';
-import { z } from 'zod';
 
 /** A schema that also applies one of the contract's rules. */
 function ruled<Value>(schema: z.ZodType<Value>, problemOf: (value: Value) => string | undefined) {

@@ -1,6 +1,7 @@
+import { z } from 'zod';
+
 import type { Place } from '@/contract/calls';
 import { Failure } from '@/contract/failure';
-import { z } from 'zod';
 
 import { geocoderUrl } from '../config';
 import { exchange, readJson } from '../http';

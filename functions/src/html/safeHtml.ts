@@ -1,5 +1,6 @@
-import { LIMITS } from '@/contract/limits';
 import sanitizeHtml, { type Attributes, type Tag, type Transformer } from 'sanitize-html';
+
+import { LIMITS } from '@/contract/limits';
 
 import { inlineImage, webUrl, type InlineImage } from './urls';
 

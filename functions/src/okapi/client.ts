@@ -1,8 +1,9 @@
 import { createHmac } from 'node:crypto';
 
-import { Failure } from '@/contract/failure';
 import OAuth from 'oauth-1.0a';
 import type { z } from 'zod';
+
+import { Failure } from '@/contract/failure';
 
 import { consumerKey, consumerSecret, okapiUrl } from '../config';
 import { exchange, readJson } from '../http';

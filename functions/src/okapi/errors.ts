@@ -1,6 +1,7 @@
-import { Failure } from '@/contract/failure';
 import { warn } from 'firebase-functions/logger';
 import { z } from 'zod';
+
+import { Failure } from '@/contract/failure';
 
 import { readJson, type Reply } from '../http';
 

@@ -1,6 +1,7 @@
+import { z } from 'zod';
+
 import type { ListingBatch, ListingOptions } from '@/contract/calls';
 import { Failure } from '@/contract/failure';
-import { z } from 'zod';
 
 import { ask, siteUrl, type Access } from './client';
 import { geocache, geocacheFields, LOG_FIELDS } from './geocache';

@@ -1,5 +1,6 @@
-import type { Point } from '@/contract/listing';
 import { z } from 'zod';
+
+import type { Point } from '@/contract/listing';
 
 /** The portal writes a position as `lat|lon`. */
 export const location: z.ZodType<Point> = z

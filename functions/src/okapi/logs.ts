@@ -1,7 +1,8 @@
+import { z } from 'zod';
+
 import type { LogOutcome, LogSubmission } from '@/contract/calls';
 import { failedWith } from '@/contract/failure';
 import { EVENT_TYPE } from '@/contract/listing';
-import { z } from 'zod';
 
 import { ask, siteUrl, type Access, type Params } from './client';
 import { day } from './geocache';

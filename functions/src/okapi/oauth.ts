@@ -1,6 +1,7 @@
+import { z } from 'zod';
+
 import type { Account } from '@/contract/calls';
 import { Failure } from '@/contract/failure';
-import { z } from 'zod';
 
 import { ask, askForText, methodUrl, type Access, type Params, type Token } from './client';
 

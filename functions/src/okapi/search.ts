@@ -1,7 +1,8 @@
+import { z } from 'zod';
+
 import type { CallInput, ListingBatch, ListingOptions } from '@/contract/calls';
 import { LIMITS } from '@/contract/limits';
 import { portalNamePattern } from '@/contract/rules';
-import { z } from 'zod';
 
 import { ask, type Access } from './client';
 import { fetchListings } from './listings';

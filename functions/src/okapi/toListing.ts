@@ -1,5 +1,6 @@
-import type { CacheStatus, Listing, ListingImage, Point } from '@/contract/listing';
 import { decodeHTMLStrict } from 'entities';
+
+import type { CacheStatus, Listing, ListingImage, Point } from '@/contract/listing';
 
 import type { Geocache } from './geocache';
 import { plainText } from '../html/plainText';

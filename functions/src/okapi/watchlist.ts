@@ -1,5 +1,6 @@
-import type { Point } from '@/contract/listing';
 import { z } from 'zod';
+
+import type { Point } from '@/contract/listing';
 
 import { ask, type Access } from './client';
 import { decimals, location } from './location';

@@ -1,6 +1,7 @@
-import { escapeHtml } from '@/contract/html';
 import fc from 'fast-check';
 import { Parser } from 'htmlparser2';
+
+import { escapeHtml } from '@/contract/html';
 
 import { plainText } from '../plainText';
 import { safeDescription, safeNote } from '../safeHtml';
