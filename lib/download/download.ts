@@ -4,7 +4,7 @@ import type { Listing, Point } from '@/contract/listing';
 
 import { chunks, stopIfCancelled } from '../async';
 import { storeListings } from '../caches/storeListings';
-import { retrying } from '../portal/retrying';
+import { callWithRetry } from '../portal/callWithRetry';
 import type { Runtime } from '../runtime';
 import type { Session } from '../session/session';
 
@@ -66,7 +66,7 @@ async function fetchListings(runtime: Runtime, request: DownloadRequest, control
   const report = () => control.onProgress({ done: listings.size + missing.length, total });
 
   async function take(part: DownloadRequest): Promise<ListingBatch> {
-    const batch = await retrying(runtime.queryClient, control.signal, () =>
+    const batch = await callWithRetry(runtime.queryClient, control.signal, () =>
       ask(runtime.session, part, options),
     );
     for (const listing of batch.caches) listings.set(listing.code, listing);

@@ -7,7 +7,7 @@ import { requirePoint } from '../geo';
 import { readCodeList, type Skipped } from './codeList';
 import { download, type DownloadControl, type DownloadResult } from './download';
 import { locate } from '../navigation/locate';
-import { retrying } from '../portal/retrying';
+import { callWithRetry } from '../portal/callWithRetry';
 import type { Runtime } from '../runtime';
 import { parseInteger, tidyLine, typedNumber } from '../text/typed';
 
@@ -68,7 +68,7 @@ async function resolveCenter(
   }
 
   const text = tidyLine(form.address);
-  const { place } = await retrying(runtime.queryClient, signal, () =>
+  const { place } = await callWithRetry(runtime.queryClient, signal, () =>
     runtime.session.call('geocodeAddress', { text }),
   );
   if (!place) throw new Error(`No place matches “${text}”. Add the town, or type coordinates.`);

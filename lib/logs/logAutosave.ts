@@ -2,8 +2,8 @@
  * The unsaved content of the new-log editor, one row per cache. It survives process termination,
  * for example when the OS reclaims memory while the user takes a photo.
  */
-import type { Database, Reader, Transaction } from '../db/database';
 import type { LogEntry } from './ownLog';
+import type { Database, Reader, Transaction } from '../db/database';
 
 export async function readLogAutosave(db: Reader, cacheCode: string): Promise<LogEntry | null> {
   const [row] = await db.all<{ entryJson: string }>(

@@ -7,7 +7,7 @@ import { Cancelled, stopIfCancelled, type Jobs } from '../async';
 import { addsToFindCount, isByAnother, type OwnLog } from './ownLog';
 import { beginSending, recordFailure, recordOutcome } from './sendStates';
 import type { Database } from '../db/database';
-import { retrying } from '../portal/retrying';
+import { callWithRetry } from '../portal/callWithRetry';
 import type { Session } from '../session/session';
 import { reasonOf } from '../text/errors';
 
@@ -71,7 +71,7 @@ export function createLogSync({ db, session, queryClient, jobs }: Parts) {
       });
     };
     try {
-      const outcome = await retrying(queryClient, signal, callPortal);
+      const outcome = await callWithRetry(queryClient, signal, callPortal);
       await recordOutcome(db, log, outcome);
       return outcome;
     } catch (error) {

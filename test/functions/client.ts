@@ -13,10 +13,13 @@ function post(url, body, headers) {
   return fetch(url, { ...init, headers: { 'Content-Type': 'application/json', ...headers } });
 }
 
+export const getFunctionUrl = (name) =>
+  `http://${LOOPBACK}:${ports.functions}/${PROJECT_ID}/${FUNCTIONS_REGION}/${name}`;
+
 /** Calls the functions over plain HTTP, so that a test sees what crosses the wire. */
 export function callerWith(idToken) {
   return async (name, data = {}) => {
-    const url = `http://${LOOPBACK}:${ports.functions}/${PROJECT_ID}/${FUNCTIONS_REGION}/${name}`;
+    const url = getFunctionUrl(name);
     const response = await post(url, { data }, idToken && { Authorization: `Bearer ${idToken}` });
     const { result, error } = await response.json();
     const { status, headers } = response;
@@ -28,7 +31,7 @@ async function authenticate(method, body) {
   const url = `http://${LOOPBACK}:${ports.auth}/identitytoolkit.googleapis.com/v1/accounts:${method}?key=any`;
   const { idToken } = await (await post(url, { ...body, returnSecureToken: true })).json();
   const claims = JSON.parse(Buffer.from(idToken.split('.')[1], 'base64url').toString());
-  return { claims, uid: claims.sub, call: callerWith(idToken) };
+  return { idToken, claims, uid: claims.sub, call: callerWith(idToken) };
 }
 
 export const newGuest = () => authenticate('signUp');

@@ -36,7 +36,7 @@ export function createPhone({ portal = scriptedPortal(), platform = 'android' } 
   let life = { isOver: true };
 
   const phone = {
-    folder: mkdtempSync(path.join(tmpdir(), 'hollowlog-')),
+    documentsDirectory: mkdtempSync(path.join(tmpdir(), 'hollowlog-')),
     portal,
     gps: fakeLocation(),
     magnetometer: fakeSensor(),
@@ -69,11 +69,11 @@ export function createPhone({ portal = scriptedPortal(), platform = 'android' } 
           const result = await work(...args);
           return thisLife.isOver ? never() : result;
         };
-      const files = (phone.files = filesIn(path.join(phone.folder, 'images')));
+      const files = (phone.files = filesIn(path.join(phone.documentsDirectory, 'images')));
 
       return {
         openDatabase: async () =>
-          (phone.sqlite = sqliteAt(path.join(phone.folder, 'hollowlog.db'), (sql) => {
+          (phone.sqlite = sqliteAt(path.join(phone.documentsDirectory, 'hollowlog.db'), (sql) => {
             phone.statements.push(sql.slice(0, 500));
             return step('sql', sql);
           })),
@@ -134,7 +134,7 @@ export function createPhone({ portal = scriptedPortal(), platform = 'android' } 
 
     discard() {
       phone.kill();
-      rmSync(phone.folder, { recursive: true, force: true });
+      rmSync(phone.documentsDirectory, { recursive: true, force: true });
     },
 
     download(request, { stop, onProgress = () => {} } = {}) {

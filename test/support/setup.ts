@@ -25,7 +25,7 @@ export function gate() {
   return { opened, open };
 }
 
-export async function eventually(check) {
+export async function waitUntil(check) {
   for (let triesLeft = 3000; ; triesLeft--) {
     try {
       return await check();

@@ -30,6 +30,7 @@ export const ListedCache = memo(function ListedCache({ onDelete, onLayout, ...ro
       <View style={styles.slot} onLayout={onLayout}>
         <CacheRow
           {...row}
+          testID="cache-row"
           // Having a handler keeps the end of a long press from counting as a tap.
           onLongPress={() => {}}
           accessibilityActions={DELETE_ACTION}

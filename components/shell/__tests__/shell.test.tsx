@@ -11,7 +11,7 @@ test('a database that will not open is left as it is, and can be tried again', a
     listings: [listing('OP0001')],
     prepare(phone) {
       phone.kill();
-      whole = readFileSync((file = `${phone.folder}/hollowlog.db`));
+      whole = readFileSync((file = `${phone.documentsDirectory}/hollowlog.db`));
       writeFileSync(file, damaged);
     },
   });

@@ -8,7 +8,7 @@ import { addLog, readOwnLogs } from '@/lib/logs/ownLogs';
 import { reasonOf } from '@/lib/text/errors';
 import { draft, HOME, listing, manyListings, personal } from '@/test/support/listings';
 import { never } from '@/test/support/phone';
-import { eventually, gate, setup } from '@/test/support/setup';
+import { waitUntil, gate, setup } from '@/test/support/setup';
 
 import { readRefreshBacklog, refreshAll } from '../refreshAll';
 
@@ -188,7 +188,7 @@ test('Refresh all goes on after a restart, and a cache that left the portal stay
   const listings = manyListings(1200);
   const phone = await setup(...listings);
   const savedAt = Date.now();
-  await eventually(() => expect(Date.now()).toBeGreaterThan(savedAt));
+  await waitUntil(() => expect(Date.now()).toBeGreaterThan(savedAt));
   const refresh = () =>
     refreshAll(phone.app, { signal: new AbortController().signal, onProgress() {} });
   let callsLeft = 7;
@@ -202,4 +202,10 @@ test('Refresh all goes on after a restart, and a cache that left the portal stay
   expect(await refresh()).toMatchObject({ updated: 699, missing: [listings.at(-1).code] });
   expect(await readRefreshBacklog(phone.app.db)).toBe(0);
   expect(phone.rows('caches')).toHaveLength(1200);
+});
+
+test('responses are released from memory after a download', async () => {
+  const phone = await setup(listing('OP0001'));
+  const mutationCache = phone.app.queryClient.getMutationCache();
+  await waitUntil(() => expect(mutationCache.getAll()).toHaveLength(0));
 });

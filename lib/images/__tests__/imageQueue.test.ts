@@ -3,7 +3,7 @@ import { renameSync } from 'node:fs';
 import { deleteCache } from '@/lib/caches/deleteCache';
 import { image, listing, manyListings, northOfHome, pictureAt } from '@/test/support/listings';
 import { never, until } from '@/test/support/phone';
-import { eventually, gate, setup } from '@/test/support/setup';
+import { waitUntil, gate, setup } from '@/test/support/setup';
 
 import { readCacheImages } from '../imageLists';
 import { describeGap, readReadiness, summarize } from '../readiness';
@@ -45,7 +45,7 @@ test('field report: a deleted cache leaves no row, and no file but those that ot
 test('field report: images survive a move of the documents folder', async () => {
   const phone = await setup(pictured('OP0001', 'a'));
   phone.kill();
-  renameSync(phone.folder, (phone.folder += '-moved'));
+  renameSync(phone.documentsDirectory, (phone.documentsDirectory += '-moved'));
   phone.setOnline(false);
   await phone.start();
   const [{ fileName }] = await readCacheImages(phone.app.db, 'OP0001');
@@ -145,7 +145,7 @@ test('the nearest caches come first, six at a time from a host, and a stuck host
   }));
   phone.portal.offer(...stuck, { ...pictured('OPZZZZ', 'far'), ...northOfHome(9000) });
   await phone.download([...stuck.map(({ code }) => code), 'OPZZZZ']);
-  await eventually(async () => expect(await stateOf(phone, 'OPZZZZ')).toBe('Ready offline'));
+  await waitUntil(async () => expect(await stateOf(phone, 'OPZZZZ')).toBe('Ready offline'));
   expect(phone.imagesFetched.map((url) => url.split('/').at(-1))).toEqual([
     '39',
     '38',

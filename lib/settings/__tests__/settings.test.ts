@@ -52,8 +52,12 @@ test.each([
     0,
     null,
   ]);
-  for (const name of readdirSync(phone.folder).filter((each) => each.startsWith('hollowlog.db'))) {
-    expect(readFileSync(path.join(phone.folder, name)).includes('tajemnica')).toBe(false);
+  for (const name of readdirSync(phone.documentsDirectory).filter((each) =>
+    each.startsWith('hollowlog.db'),
+  )) {
+    expect(readFileSync(path.join(phone.documentsDirectory, name)).includes('tajemnica')).toBe(
+      false,
+    );
   }
 });
 
