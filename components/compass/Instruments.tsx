@@ -43,7 +43,7 @@ function HeadingNotice() {
 
 export function Instruments({ target }: { target: Point }) {
   const { access, fix, isOld } = useStore(useLivePosition('best'));
-  const heading = useLiveHeading();
+  const heading = useLiveHeading('interpolated');
   const format = useSetting('coordFormat');
   const help = useLocationHelp(access);
 

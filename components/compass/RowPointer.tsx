@@ -10,35 +10,46 @@ import { formatDistance } from '@/lib/text/format';
 
 import { Arrow } from './Arrow';
 
-/** A fix that changes neither the text nor the whole degrees renders nothing. */
-export const RowPointer = memo(function RowPointer({
-  live,
-  target,
-}: {
+interface Props {
   live: Live;
   target: Point;
-}) {
+}
+
+function LiveDistance({ live, target, isStale }: Props & { isStale: boolean }) {
   const distance = useStore(
     live.position,
     ({ fix }) => fix && formatDistance(distanceMeters(fix, target)),
   );
-  const bearing = useStore(
-    live.position,
-    ({ fix }) => fix && Math.round(bearingDegrees(fix, target)),
+  return (
+    <Text variant="figure" color={isStale ? 'inkFaint' : 'ink'}>
+      {distance}
+    </Text>
   );
-  const isOld = useStore(live.position, (state) => state.isOld);
-  if (bearing === null) return null;
+}
+
+function LiveArrow({ live, target, isStale }: Props & { isStale: boolean }) {
+  const bearing = useStore(live.position, ({ fix }) =>
+    fix ? Math.round(bearingDegrees(fix, target)) : 0,
+  );
+  return (
+    <Arrow
+      size={22}
+      bearing={bearing}
+      heading={live.heading}
+      color={isStale ? 'edge' : 'accentInk'}
+    />
+  );
+}
+
+/** Distance and arrow subscribe separately, so a fix re-renders only the value that changed. */
+export const RowPointer = memo(function RowPointer({ live, target }: Props) {
+  const hasFix = useStore(live.position, (state) => state.fix !== null);
+  const isStale = useStore(live.position, (state) => state.isOld);
+  if (!hasFix) return null;
   return (
     <View style={styles.pointer}>
-      <Text variant="figure" color={isOld ? 'inkFaint' : 'ink'}>
-        {distance}
-      </Text>
-      <Arrow
-        size={22}
-        bearing={bearing}
-        heading={live.heading}
-        color={isOld ? 'edge' : 'accentInk'}
-      />
+      <LiveDistance live={live} target={target} isStale={isStale} />
+      <LiveArrow live={live} target={target} isStale={isStale} />
     </View>
   );
 });

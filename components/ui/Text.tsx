@@ -1,4 +1,4 @@
-import { Text as NativeText, type TextProps } from 'react-native';
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 
 import { MONO_FONT, TYPE, usePalette, type ColorName } from '@/lib/theme';
 
@@ -25,13 +25,19 @@ export function Text({ variant = 'body', color = 'ink', mono, center, style, ...
     <NativeText
       maxFontSizeMultiplier={MOST_GROWTH[variant]}
       style={[
-        variant !== 'inherit' && TYPE[variant],
+        variant !== 'inherit' && styles[variant],
         { color: colors[color] },
-        mono && { fontFamily: MONO_FONT },
-        center && { textAlign: 'center' },
+        mono && styles.mono,
+        center && styles.center,
         style,
       ]}
       {...props}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  ...TYPE,
+  mono: { fontFamily: MONO_FONT },
+  center: { textAlign: 'center' },
+});

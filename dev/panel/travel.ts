@@ -2,7 +2,7 @@ import type { Point } from '@/contract/listing';
 import { readCache, readSummaries } from '@/lib/caches/readCaches';
 import { targetsOf } from '@/lib/caches/targets';
 import type { Reader } from '@/lib/db/database';
-import { bearingDegrees, distanceMeters, nearestFirst } from '@/lib/geo';
+import { bearingDegrees, distanceMeters, sortByDistance } from '@/lib/geo';
 
 import { openDatabase } from '../browser/database';
 import { simulator } from '../browser/simulator';
@@ -14,7 +14,7 @@ export async function findGoal(): Promise<Point | undefined> {
   const connection = await openDatabase();
   const db: Reader = { all: (sql, ...params) => connection.getAllAsync(sql, params) };
   const cache = await readCache(db, /^\/cache\/(\w+)/.exec(location.pathname)?.[1] ?? '');
-  if (!cache) return nearestFirst(await readSummaries(db), simulator.getState().position)[0];
+  if (!cache) return sortByDistance(await readSummaries(db), simulator.getState().position)[0];
   const targets = targetsOf(cache);
   const chosen = new URLSearchParams(location.search).get('target');
   return (targets.find(({ id }) => id === chosen) ?? targets[0])?.point ?? undefined;

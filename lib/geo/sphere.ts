@@ -24,16 +24,20 @@ export function bearingDegrees(from: Point, to: Point): number {
   return normalizeDegrees(toDegrees(Math.atan2(east, north)));
 }
 
+/** The low 24 bits of a sort key hold the item's index, and the bits above hold its distance. */
+const INDEX_RANGE = 2 ** 24;
+
 /**
- * Packs each distance, in decimetres, with its index into one number. A typed array sorts those
- * natively, where a comparison function would be called some sixty thousand times for 5,000 caches.
+ * Returns `items` ordered by distance from `origin`, to the nearest decimetre. A typed array sorts
+ * the keys natively, whereas a comparator would be called about 60,000 times for 5,000 items.
  */
-export function nearestFirst<Item extends Point>(items: Item[], from: Point): Item[] {
-  const keys = new Float64Array(items.length);
-  items.forEach((item, index) => {
-    keys[index] = Math.round(distanceMeters(from, item) * 10) * items.length + index;
-  });
-  const sorted: Item[] = [];
-  keys.sort().forEach((key) => sorted.push(items[key % items.length] as Item));
-  return sorted;
+export function sortByDistance<Item extends Point>(items: Item[], origin: Point): Item[] {
+  const sortKeys = new Float64Array(items.length);
+  for (let index = 0; index < items.length; index++) {
+    const decimeters = Math.round(distanceMeters(origin, items[index] as Item) * 10);
+    sortKeys[index] = decimeters * INDEX_RANGE + index;
+  }
+  const sortedItems: Item[] = [];
+  for (const key of sortKeys.sort()) sortedItems.push(items[key & (INDEX_RANGE - 1)] as Item);
+  return sortedItems;
 }

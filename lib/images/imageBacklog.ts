@@ -2,7 +2,7 @@
 import type { Point } from '@/contract/listing';
 
 import { LIST, type Database, type Reader } from '../db/database';
-import { nearestFirst } from '../geo';
+import { sortByDistance } from '../geo';
 import type { ImageJob } from './lanes';
 
 export async function readBacklog(
@@ -15,7 +15,7 @@ export async function readBacklog(
      WHERE state = 'pending' AND (is_wanted OR NOT ?) ORDER BY cache_images.id`,
     Number(onDemand),
   );
-  const ordered = here ? nearestFirst(uses, here) : uses;
+  const ordered = here ? sortByDistance(uses, here) : uses;
   return [...new Map(ordered.map((use) => [use.id, use])).values()];
 }
 

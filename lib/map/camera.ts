@@ -2,7 +2,7 @@
 import type { Point } from '@/contract/listing';
 
 import { toDegrees, toRadians, turnBetween } from '../geo/angles';
-import { distanceMeters, EARTH_RADIUS_METERS, nearestFirst } from '../geo/sphere';
+import { distanceMeters, EARTH_RADIUS_METERS, sortByDistance } from '../geo/sphere';
 
 /** The centre of the view. At zoom 0 the world is 256 points wide, and each step doubles it. */
 export interface Region extends Point {
@@ -81,7 +81,7 @@ const NEAR = { caches: 15, meters: 20_000 };
 /** The user and the nearest caches, or all the caches when the user is far from every one. */
 export function firstRegion(caches: Point[], here: Point | null, size: Size): Region {
   if (!here) return regionAround(caches, size);
-  const near = nearestFirst(caches, here)
+  const near = sortByDistance(caches, here)
     .slice(0, NEAR.caches)
     .filter((cache) => distanceMeters(here, cache) < NEAR.meters);
   return regionAround(near.length > 0 ? [here, ...near] : caches, size);

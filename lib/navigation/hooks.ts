@@ -51,29 +51,34 @@ export function useLivePosition(accuracy: Accuracy): PositionStore {
   return store;
 }
 
-/** Long enough to bridge two samples, so that an arrow glides between them. */
-const GLIDE_MS = { compass: 60, course: 280, none: 280 };
-const VISIBLE_DEGREES = 0.25;
+/** By heading source. Each duration covers the interval between two samples. */
+const INTERPOLATION_MS = { compass: 60, course: 280, none: 280 };
 
-/** The heading as an animated value, which turns arrows without rendering anything again. */
-export function useLiveHeading() {
+/**
+ * Returns the heading as a shared value, which rotates arrows without a re-render. The `stepped`
+ * mode updates by whole degrees and skips interpolation, so list rows do no work between samples.
+ */
+export function useLiveHeading(mode: 'interpolated' | 'stepped') {
   const { heading } = useRuntime();
   const angle = useSharedValue(heading.store.getState().angle);
   useWhileSeen(
     useCallback(() => {
-      let shown = heading.store.getState().angle;
-      angle.set(shown);
+      const stepDegrees = mode === 'stepped' ? 1 : 0.25;
+      let targetAngle = heading.store.getState().angle;
+      angle.set(targetAngle);
       const unsubscribe = heading.store.subscribe((state) => {
-        if (Math.abs(state.angle - shown) < VISIBLE_DEGREES) return;
-        shown = state.angle;
-        angle.set(withTiming(shown, { duration: GLIDE_MS[state.source], easing: Easing.linear }));
+        const nextAngle = Math.round(state.angle / stepDegrees) * stepDegrees;
+        if (nextAngle === targetAngle) return;
+        targetAngle = nextAngle;
+        const timing = { duration: INTERPOLATION_MS[state.source], easing: Easing.linear };
+        angle.set(mode === 'stepped' ? targetAngle : withTiming(targetAngle, timing));
       });
       const stop = heading.follow();
       return () => {
         unsubscribe();
         stop();
       };
-    }, [heading, angle]),
+    }, [heading, angle, mode]),
   );
   return angle;
 }
@@ -85,7 +90,7 @@ export function useHeadingState<Part>(select: (state: HeadingState) => Part): Pa
 /** The position and heading that all of a screen's rows share. */
 export function useLive() {
   const position = useLivePosition('good');
-  const heading = useLiveHeading();
+  const heading = useLiveHeading('stepped');
   return useMemo(() => ({ position, heading }), [position, heading]);
 }
 

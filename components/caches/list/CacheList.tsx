@@ -4,7 +4,7 @@ import { FlatList, StyleSheet, type LayoutChangeEvent, type ListRenderItem } fro
 import { Signpost } from '@/components/ui';
 import type { CacheSummary } from '@/lib/caches/cache';
 import { byName, matching } from '@/lib/caches/ordering';
-import { nearestFirst } from '@/lib/geo';
+import { sortByDistance } from '@/lib/geo';
 import { useReadiness } from '@/lib/images/hooks';
 import { describeGap } from '@/lib/images/readiness';
 import { useCodesWithUnsentFind } from '@/lib/logs/hooks';
@@ -39,7 +39,7 @@ export function CacheList({ caches }: { caches: CacheSummary[] }) {
   const from = sortBy === 'distance' ? origin : null;
   const sorted = useMemo(() => {
     if (sortBy === 'name') return byName(caches, services.languages());
-    return from ? nearestFirst(caches, from) : caches;
+    return from ? sortByDistance(caches, from) : caches;
   }, [caches, sortBy, from, services]);
   const matches = useMemo(() => matching(sorted, filter), [sorted, filter]);
   const shown = useMemo(
@@ -74,8 +74,8 @@ export function CacheList({ caches }: { caches: CacheSummary[] }) {
       renderItem={renderRow}
       getItemLayout={(_, index) => ({ index, length: rowHeight, offset: index * rowHeight })}
       initialNumToRender={8}
-      maxToRenderPerBatch={4}
-      windowSize={5}
+      maxToRenderPerBatch={2}
+      windowSize={3}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       ListHeaderComponent={

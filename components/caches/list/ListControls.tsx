@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useStore } from 'zustand';
 
 import { useLocationHelp } from '@/components/compass/useLocationHelp';
@@ -13,7 +14,7 @@ interface Props {
   position: PositionStore;
 }
 
-export function ListControls({ filter, onFilter, position }: Props) {
+export const ListControls = memo(function ListControls({ filter, onFilter, position }: Props) {
   const change = useChangeSettings();
   const hideFound = useSetting('hideFound');
   const sortBy = useSetting('sortBy');
@@ -40,4 +41,4 @@ export function ListControls({ filter, onFilter, position }: Props) {
       {help && <Notice tone="warning" icon="location-outline" {...help} />}
     </Column>
   );
-}
+});

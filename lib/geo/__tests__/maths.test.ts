@@ -7,7 +7,7 @@ import {
   declinationAt,
   distanceMeters,
   magneticHeading,
-  nearestFirst,
+  sortByDistance,
   turnBetween,
 } from '..';
 import { POSES, WAYS } from './cases';
@@ -32,10 +32,10 @@ test('distance is the same both ways and no detour is shorter, and a bearing is 
   );
 });
 
-test('nearestFirst keeps every point, in order of distance', () => {
+test('sortByDistance keeps every point, in order of distance', () => {
   fc.assert(
     fc.property(fc.array(anyPoint, { maxLength: 30 }), anyPoint, (points, from) => {
-      const sorted = nearestFirst(points, from);
+      const sorted = sortByDistance(points, from);
       expect(new Set(sorted).size).toBe(points.length);
       const decimetres = sorted.map((point) => Math.round(distanceMeters(from, point) * 10));
       expect(decimetres).toEqual([...decimetres].sort((a, b) => a - b));
