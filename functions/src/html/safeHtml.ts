@@ -36,7 +36,6 @@ const STYLES = Object.fromEntries(
 );
 
 const EMBEDDED_IMAGE = /^data:image\/[\w+.-]+[;,]/i;
-const CSS_BACKGROUND_URL = /background[\w-]*\s*:[^;]{0,200}?url\(\s*['"]?([^'")]+)/i;
 const NOTHING: Tag = { tagName: 'span', attribs: {} };
 
 function link({ href, ...others }: Attributes, site: string): Tag {
@@ -50,10 +49,6 @@ function createMediaLink({ src, data }: Attributes, site: string): Tag {
   return href ? { tagName: 'a', attribs: { href }, text: 'Embedded media (online)' } : NOTHING;
 }
 
-function getBackgroundUrl({ background, style = '' }: Attributes, site: string): string | null {
-  return webUrl(background ?? CSS_BACKGROUND_URL.exec(style)?.[1], site);
-}
-
 function withinLimit(html: string): string {
   if (Buffer.byteLength(html) <= LIMITS.listingHtmlBytes) return html;
   const { read } = new TextEncoder().encodeInto(html, new Uint8Array(LIMITS.listingHtmlBytes));
@@ -63,7 +58,6 @@ function withinLimit(html: string): string {
 /** An owner's HTML with nothing left that can run, and nothing that loads but the listed images. */
 export function safeDescription(source: string, site: string) {
   const images: InlineImage[] = [];
-  const backgroundImages: InlineImage[] = [];
   const transformMedia: Transformer = (_, attributes) => createMediaLink(attributes, site);
   const kept = withinLimit(source);
   const html = sanitizeHtml(kept, {
@@ -76,11 +70,6 @@ export function safeDescription(source: string, site: string) {
     transformTags: {
       a: (_, attributes) => link(attributes, site),
       ...Object.fromEntries(MEDIA_TAGS.map((tagName) => [tagName, transformMedia])),
-      '*': (tagName, attribs) => {
-        const url = getBackgroundUrl(attribs, site);
-        if (url) backgroundImages.push({ url, caption: 'Background of the description' });
-        return { tagName, attribs };
-      },
       img: (tagName, attributes) => {
         const { src = '', ...others } = attributes;
         const image = inlineImage(attributes, site);
@@ -90,7 +79,7 @@ export function safeDescription(source: string, site: string) {
       },
     },
   });
-  return { html, images, backgroundImages, isCut: kept.length < source.length };
+  return { html, images, isCut: kept.length < source.length };
 }
 
 /** Text and links alone. */

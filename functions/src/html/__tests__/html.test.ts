@@ -53,15 +53,6 @@ test.each([
   ],
 ])('%s is cleaned', (html, expected) => expect(clean(html)).toBe(expected));
 
-test.each([
-  '<table background="a.png"></table>',
-  `<p style="color: red; background: #fff url('a.png') no-repeat">text</p>`,
-  '<div style="background-image:url(a.png)">text</div>',
-])('the background image of %s is collected', (html) => {
-  const { backgroundImages } = safeDescription(html, SITE);
-  expect(backgroundImages).toMatchObject([{ url: 'https://portal.example/a.png' }]);
-});
-
 test('no soup of tags leaves anything that can run, or load what is not a listed image', () => {
   const piece = fc.constantFrom(
     ...'< > </ " \' = <!-- --> <![CDATA[ &lt; &#x3c; / x'.split(' '),
