@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { RowPointer } from '@/components/compass/RowPointer';
 import { Icon, Line, Text, Touch } from '@/components/ui';
@@ -20,55 +20,63 @@ export interface CacheRowProps extends Partial<TouchProps> {
   readiness: string | undefined;
 }
 
+/** Above this font scale the name takes the full width of the row. */
+const LARGE_FONT_SCALE = 1.2;
+
 /** Every row has three single lines, so all rows are equally tall at any text size. */
 export function CacheRow({ cache, live, hasUnsentFind, readiness, ...touch }: CacheRowProps) {
   const styles = useStyles();
   const found = hasUnsentFind ? 'Found, unsent' : cache.isFound && 'Found';
   const status = cache.status !== 'available' && STATUS_LABELS[cache.status];
   const readyInk = readiness === READY ? 'inkFaint' : 'warningInk';
+  const isLargeText = useWindowDimensions().fontScale > LARGE_FONT_SCALE;
+  const nameText = (
+    <Text variant="strong" numberOfLines={1} color={status ? 'inkFaint' : 'ink'}>
+      {cache.name}
+    </Text>
+  );
   return (
     <Touch
       label={null}
       onPress={() => router.navigate(`/cache/${cache.code}`)}
-      style={styles.row}
+      style={styles.card}
       {...touch}
     >
-      <TypeBadge type={cache.type} isFound={Boolean(found)} />
-      <View style={styles.words}>
-        <Text variant="strong" numberOfLines={1} color={status ? 'inkFaint' : 'ink'}>
-          {cache.name}
-        </Text>
-        <Text variant="meta" color="inkSoft" numberOfLines={1}>
-          <Text variant="inherit" color="inkSoft" mono>
-            {cache.code}
+      {isLargeText && nameText}
+      <View style={styles.columns}>
+        <TypeBadge type={cache.type} isFound={Boolean(found)} />
+        <View style={styles.textColumn}>
+          {!isLargeText && nameText}
+          <Text variant="meta" color="inkSoft" numberOfLines={1}>
+            <Text variant="inherit" color="inkSoft" mono>
+              {cache.code}
+            </Text>
+            {status && <Text variant="tag" color="errorInk">{` · ${status}`}</Text>}
+            {found && <Text variant="tag" color="accentInk">{` · ${found}`}</Text>}
+            {!status && !found && ` · ${cache.type}`}
           </Text>
-          {status && <Text variant="tag" color="errorInk">{` · ${status}`}</Text>}
-          {found && <Text variant="tag" color="accentInk">{` · ${found}`}</Text>}
-          {!status && !found && ` · ${cache.type}`}
-        </Text>
-        <Line gap="xs">
-          {readiness !== undefined && (
-            <Icon
-              name={readiness === READY ? 'checkmark-done' : 'warning-outline'}
-              size={13}
-              color={readyInk}
-            />
-          )}
-          <Text variant="meta" color={readyInk} numberOfLines={1} style={styles.words}>
-            {readiness ?? '\u00A0'}
-          </Text>
-        </Line>
+          <Line gap="xs">
+            {readiness !== undefined && (
+              <Icon
+                name={readiness === READY ? 'checkmark-done' : 'warning-outline'}
+                size={13}
+                color={readyInk}
+              />
+            )}
+            <Text variant="meta" color={readyInk} numberOfLines={1} style={styles.textColumn}>
+              {readiness ?? '\u00A0'}
+            </Text>
+          </Line>
+        </View>
+        <RowPointer live={live} target={cache} />
       </View>
-      <RowPointer live={live} target={cache} />
     </Touch>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.md,
+  columns: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  card: {
     paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.sm + 2,
     borderRadius: RADIUS.card,
@@ -76,5 +84,5 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.line,
     backgroundColor: colors.card,
   },
-  words: { flex: 1, gap: 2 },
+  textColumn: { flex: 1, gap: 2 },
 }));

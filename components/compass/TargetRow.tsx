@@ -12,6 +12,9 @@ const ICONS = new Map<string, IconName>([
   ['final', 'trophy-outline'],
 ]);
 
+/** Leaves the space between latitude and longitude as the only line break opportunity. */
+const preventAxisWrap = (coordinates: string) => coordinates.replace(/([NSEW°']) /g, '$1\u00A0');
+
 interface Props {
   target: Target;
   end?: ReactNode;
@@ -28,8 +31,8 @@ export function TargetRow({ target: { label, description, point, type }, end, on
       end={end}
       onPress={point ? onPress : undefined}
     >
-      <Text variant="meta" color="inkFaint" mono={point !== null}>
-        {point ? formatCoordinates(point, format) : 'Coordinates hidden'}
+      <Text variant="meta" color="inkFaint" mono={point !== null} maxFontSizeMultiplier={1.2}>
+        {point ? preventAxisWrap(formatCoordinates(point, format)) : 'Coordinates hidden'}
       </Text>
     </ListRow>
   );

@@ -8,12 +8,10 @@ import { Text } from './Text';
 
 export function FigureTiles({ tiles }: { tiles: { label: string; value: string }[] }) {
   return (
-    <Line align="stretch">
+    <Line wrap align="stretch">
       {tiles.map(({ label, value }) => (
-        <Card key={label} fill accessible style={styles.tile}>
-          <Text variant="figure" numberOfLines={1} adjustsFontSizeToFit>
-            {value}
-          </Text>
+        <Card key={label} accessible style={styles.tile}>
+          <Text variant="figure">{value}</Text>
           <Text variant="meta" color="inkSoft" maxFontSizeMultiplier={1.3}>
             {label}
           </Text>
@@ -25,10 +23,11 @@ export function FigureTiles({ tiles }: { tiles: { label: string; value: string }
 
 const styles = StyleSheet.create({
   tile: {
+    flexGrow: 1,
     gap: 0,
     paddingVertical: SPACE.sm + 2,
     paddingLeft: SPACE.md,
-    paddingRight: 0,
+    paddingRight: SPACE.sm,
     borderRadius: RADIUS.button,
   },
 });

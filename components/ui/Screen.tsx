@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { HEIGHT, SPACE, themedStyles } from '@/lib/theme';
@@ -57,7 +57,15 @@ export function Screen(props: ScreenProps) {
         <Column fill>{children}</Column>
       )}
       {footer ? (
-        <View style={[styles.footer, { paddingBottom: SPACE.md + homeBar }]}>{footer}</View>
+        <ScrollView
+          style={styles.footer}
+          contentContainerStyle={[styles.footerContent, { paddingBottom: SPACE.md + homeBar }]}
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          scrollsToTop={false}
+        >
+          {footer}
+        </ScrollView>
       ) : null}
     </KeyboardAvoidingView>
   );
@@ -75,11 +83,13 @@ const useStyles = themedStyles((colors) => ({
   ruled: { borderBottomColor: colors.line },
   besideBack: { marginLeft: SPACE.xs },
   content: { flexGrow: 1, gap: SPACE.lg, padding: SPACE.lg, paddingTop: SPACE.xs },
+  // A long notice at a large font scale scrolls instead of pushing the main action off the screen.
   footer: {
-    gap: SPACE.sm,
-    paddingHorizontal: SPACE.lg,
-    paddingTop: SPACE.md,
+    flexGrow: 0,
+    flexShrink: 0,
+    maxHeight: '75%',
     borderTopWidth: 1,
     borderTopColor: colors.line,
   },
+  footerContent: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingTop: SPACE.md },
 }));

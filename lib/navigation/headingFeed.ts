@@ -15,7 +15,8 @@ export interface HeadingState {
 }
 
 const SAMPLE_MS = 50;
-const SILENT_AFTER_MS = 1_500;
+const SENSOR_TIMEOUT_MS = 1_500;
+const SENSOR_STARTUP_MS = 500;
 /** Metres a second. A car's steel bends the field, and a standing GPS has no course. */
 const SPEED = { driving: 5, stillDriving: 3.5, moving: 0.6 };
 
@@ -38,12 +39,16 @@ export function createHeadingFeed(sensors: Sensors, position: PositionStore) {
   const follow = shareWhileUsed(() => {
     const reader = createCompassReader(platform);
     let compass: ReturnType<typeof reader.read>;
-    let heardAt = 0;
+    const startTime = Date.now();
+    let lastSampleTime = 0;
     let listeners: { remove(): void }[] | undefined = [];
 
-    function publish() {
-      if (Date.now() - heardAt > SILENT_AFTER_MS) compass = undefined;
+    function publishHeading() {
+      if (Date.now() - lastSampleTime > SENSOR_TIMEOUT_MS) compass = undefined;
       const before = store.getState();
+      // A screen change restarts the sensors. The previous heading stays until their first sample.
+      const isRestarting = !compass && Date.now() - startTime < SENSOR_STARTUP_MS;
+      if (isRestarting && before.source === 'compass') return;
       const drivingSpeed = before.source === 'course' ? SPEED.stillDriving : SPEED.driving;
       const course = courseOf(position.getState(), compass ? drivingSpeed : SPEED.moving);
       const source = course !== undefined ? 'course' : compass ? 'compass' : 'none';
@@ -57,21 +62,21 @@ export function createHeadingFeed(sensors: Sensors, position: PositionStore) {
     async function listen() {
       const both = [accelerometer, magnetometer];
       const available = await Promise.all(both.map((sensor) => sensor.isAvailableAsync()));
-      if (available.includes(false)) return publish();
+      if (available.includes(false)) return publishHeading();
       both.forEach((sensor) => sensor.setUpdateInterval(SAMPLE_MS));
       listeners?.push(
         accelerometer.addListener(reader.feelGravity),
         magnetometer.addListener((field) => {
           const { fix } = position.getState();
           compass = fix ? reader.read(field, fix) : undefined;
-          heardAt = Date.now();
-          publish();
+          lastSampleTime = Date.now();
+          publishHeading();
         }),
       );
     }
 
-    listen().catch(publish);
-    const stopFollowingFixes = position.subscribe(publish);
+    listen().catch(publishHeading);
+    const stopFollowingFixes = position.subscribe(publishHeading);
     return () => {
       stopFollowingFixes();
       listeners?.forEach((listener) => listener.remove());

@@ -103,3 +103,13 @@ test('users share one watch, and none is left by a stop that overtakes its start
   await jest.advanceTimersByTimeAsync(0);
   expect(sensors.magnetometer.listeners.size + sensors.accelerometer.listeners.size).toBe(0);
 });
+
+test('the heading does not reset to north while the sensors restart', async () => {
+  const compass = await start();
+  compass.hold(pose(83));
+  const expectedState = compass.state();
+  compass.stop();
+  compass.feed.follow();
+  compass.move(0, 0);
+  expect(compass.state()).toEqual(expectedState);
+});
