@@ -1,11 +1,4 @@
-/** Leaves apostrophes alone, as the portal does, so attributes need double quotes. */
-export function escapeHtml(text: string): string {
-  return text
-    .replaceAll('&', '&amp;')
-    .replaceAll('<', '&lt;')
-    .replaceAll('>', '&gt;')
-    .replaceAll('"', '&quot;');
-}
+import { escapeHtml } from '../../contract/html';
 
 export const markLineBreaks = (html: string) => html.replace(/\r\n|\n|\r/g, '<br />$&');
 

@@ -2,30 +2,28 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import type { FileStore } from '../services';
 
-/** Among the documents, because the system may empty the cache folder at any time. */
-const folder = () => new Directory(Paths.document, 'images');
-const file = (name: string) => new File(folder(), name);
-const promised = <Result>(work: () => Result) => Promise.resolve().then(work);
+/** Under the documents directory, because the OS may purge the cache directory at any time. */
+const imageDirectory = new Directory(Paths.document, 'images');
+const getFile = (name: string) => new File(imageDirectory, name);
+
+/** Most expo-file-system calls are synchronous. This turns their exceptions into rejections. */
+const runAsync = <Result>(operation: () => Result) => Promise.resolve().then(operation);
 
 export const imageFiles: FileStore = {
   names: () =>
-    promised(() =>
-      folder().exists
-        ? folder()
-            .list()
-            .map((entry) => entry.name)
-        : [],
-    ),
-  size: (name) => promised(() => file(name).size ?? 0),
-  uri: (name) => promised(() => file(name).uri),
-  base64: (name) => file(name).base64(),
+    runAsync(() => (imageDirectory.exists ? imageDirectory.list().map(({ name }) => name) : [])),
+  size: (name) => runAsync(() => getFile(name).size ?? 0),
+  uri: (name) => runAsync(() => getFile(name).uri),
+  base64: (name) => getFile(name).base64(),
   write: (name, bytes) =>
-    promised(() => {
-      file(name).create({ intermediates: true, overwrite: true });
-      file(name).write(bytes);
+    runAsync(() => {
+      const file = getFile(name);
+      file.create({ intermediates: true, overwrite: true });
+      file.write(bytes);
     }),
   remove: (name) =>
-    promised(() => {
-      if (file(name).exists) file(name).delete();
+    runAsync(() => {
+      const file = getFile(name);
+      if (file.exists) file.delete();
     }),
 };

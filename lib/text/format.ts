@@ -23,10 +23,10 @@ export function formatDistance(meters: number): string {
 
 const COMPASS_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'];
 
-export function compassPoint(bearing: number): string {
+function getCompassPoint(bearing: number): string {
   return COMPASS_POINTS[Math.round(normalizeDegrees(bearing) / 45)] ?? 'N';
 }
 
 export function formatBearing(bearing: number): string {
-  return `${normalizeDegrees(Math.round(bearing))}° ${compassPoint(bearing)}`;
+  return `${normalizeDegrees(Math.round(bearing))}° ${getCompassPoint(bearing)}`;
 }

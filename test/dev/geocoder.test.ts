@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 
+import { bodyOf, type Values } from './portalClient';
 import { startGeocoder } from '../../dev/geocoder/server';
 import type { RunningServer } from '../../dev/portal/listen';
-import { bodyOf, type Values } from '../../dev/portal/testing';
 
 let geocoder: RunningServer;
 before(async () => {

@@ -1,15 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 
+import { bodyOf, failureOf, type Values, startTestPortal, type TestPortal } from './portalClient';
 import { loginOf } from '../../dev/portal/logins';
 import { START_POINT } from '../../dev/portal/samples/guide';
-import {
-  bodyOf,
-  failureOf,
-  type Values,
-  startTestPortal,
-  type TestPortal,
-} from '../../dev/portal/testing';
 
 let portal: TestPortal;
 before(async () => {

@@ -3,11 +3,11 @@ import { createHmac } from 'node:crypto';
 
 import OAuth from 'oauth-1.0a';
 
-import { answerConsent } from './consent';
-import { portalControl } from './control';
-import { withQuery } from './http';
-import { CONSUMER, type Login } from './logins';
-import { startPortal } from './server';
+import { answerConsent } from '../../dev/portal/consent';
+import { portalControl } from '../../dev/portal/control';
+import { withQuery } from '../../dev/portal/http';
+import { CONSUMER, type Login } from '../../dev/portal/logins';
+import { startPortal } from '../../dev/portal/server';
 
 export type Values = Record<string, string>;
 

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 
+import { failureOf, startTestPortal, type TestPortal } from './portalClient';
 import { startPortal } from '../../dev/portal/server';
-import { failureOf, startTestPortal, type TestPortal } from '../../dev/portal/testing';
 
 let portal: TestPortal;
 before(async () => {

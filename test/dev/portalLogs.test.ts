@@ -1,14 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 
+import { bodyOf, failureOf, type Values, startTestPortal, type TestPortal } from './portalClient';
 import type { UserFields } from '../../dev/portal/control';
-import {
-  bodyOf,
-  failureOf,
-  type Values,
-  startTestPortal,
-  type TestPortal,
-} from '../../dev/portal/testing';
 
 let portal: TestPortal;
 before(async () => {

@@ -1,8 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 
-import { answerConsent } from '../../dev/portal/consent';
-import { CONSUMER, loginOf } from '../../dev/portal/logins';
 import {
   bodyOf,
   failureOf,
@@ -10,7 +8,9 @@ import {
   type Signing,
   startTestPortal,
   type TestPortal,
-} from '../../dev/portal/testing';
+} from './portalClient';
+import { answerConsent } from '../../dev/portal/consent';
+import { CONSUMER, loginOf } from '../../dev/portal/logins';
 
 let portal: TestPortal;
 before(async () => {

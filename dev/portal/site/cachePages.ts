@@ -1,10 +1,10 @@
+import { escapeHtml } from '../../../contract/html';
 import type { Incoming, Reply } from '../http';
+import { cacheUrl } from './links';
+import { page } from './page';
 import { translate } from '../okapi/language';
 import { SAMPLE_CODES } from '../samples/guide';
 import type { Site } from '../state/site';
-import { escapeHtml } from '../text';
-import { cacheUrl } from './links';
-import { page } from './page';
 
 export function cachePage(site: Site, { params }: Incoming): Reply {
   const cache = site.caches.get(params.get('wp') ?? '');

@@ -1,6 +1,6 @@
+import { escapeHtml } from '../../../contract/html';
 import { htmlReply, type Reply } from '../http';
 import { SITE_NAME } from '../state/site';
-import { escapeHtml } from '../text';
 
 const STYLE = `
   * { box-sizing: border-box }

@@ -1,5 +1,5 @@
+import { escapeHtml } from '../../../contract/html';
 import { TEST_LOGINS } from '../logins';
-import { escapeHtml } from '../text';
 import { page } from './page';
 
 /** `refusedName` is the name of an attempt that has just failed. */

@@ -1,6 +1,6 @@
+import { escapeHtml } from '../../../../contract/html';
 import type { Cache } from '../../state/cache';
 import type { User } from '../../state/user';
-import { escapeHtml } from '../../text';
 import { badRequest } from '../errors';
 import type { FieldReaders } from '../fields';
 
