@@ -1,7 +1,7 @@
 import { connectAuthEmulator } from 'firebase/auth';
 import { connectFunctionsEmulator } from 'firebase/functions';
 
-import type { Firebase } from '@/lib/portal/cloudPortal';
+import type { Firebase } from '@/lib/portal/firebaseApp';
 
 import { PROJECT_ID, type Ports } from './stack/ports';
 

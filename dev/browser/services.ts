@@ -3,7 +3,8 @@ import { browserLocalPersistence } from 'firebase/auth';
 
 import { browser } from '@/lib/device/browser';
 import { languages } from '@/lib/device/languages';
-import { createCloudPortal, startFirebase } from '@/lib/portal/cloudPortal';
+import { createCloudPortal } from '@/lib/portal/cloudPortal';
+import { startFirebase } from '@/lib/portal/firebaseApp';
 import type { KeyValueStore, Services } from '@/lib/services';
 
 import { EMULATED_PROJECT, onEmulators } from '../emulatedFirebase';

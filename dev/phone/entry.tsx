@@ -5,7 +5,7 @@ import Constants from 'expo-constants';
 
 import { App } from '@/App';
 import { deviceServices } from '@/lib/device';
-import { startFirebase } from '@/lib/portal/cloudPortal';
+import { startFirebase } from '@/lib/portal/firebaseApp';
 
 import { EMULATED_PROJECT, onEmulators } from '../emulatedFirebase';
 import { portsFrom } from '../stack/ports';

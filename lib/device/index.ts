@@ -4,7 +4,8 @@ import { Accelerometer, Magnetometer } from 'expo-sensors';
 import { getReactNativePersistence } from 'firebase/auth';
 import { Platform } from 'react-native';
 
-import { createCloudPortal, startFirebase } from '../portal/cloudPortal';
+import { createCloudPortal } from '../portal/cloudPortal';
+import { startFirebase } from '../portal/firebaseApp';
 import type { Services } from '../services';
 import { createBaseMap } from './baseMap';
 import { browser } from './browser';

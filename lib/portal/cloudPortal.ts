@@ -1,31 +1,21 @@
-import { FirebaseError, initializeApp, type FirebaseOptions } from 'firebase/app';
-import {
-  initializeAuth,
-  signInAnonymously,
-  signInWithCustomToken,
-  type Auth,
-  type Persistence,
-} from 'firebase/auth';
-import { getFunctions, httpsCallable, type Functions } from 'firebase/functions';
+import { FirebaseError } from 'firebase/app';
+import { signInAnonymously, signInWithCustomToken, type Auth } from 'firebase/auth';
+import { httpsCallable } from 'firebase/functions';
 
-import { FUNCTIONS_REGION, type CallInput, type CallName, type CallOutput } from '@/contract/calls';
+import type { CallInput, CallName, CallOutput } from '@/contract/calls';
 import { failedWith, Failure, isFailureKind, type FailureKind } from '@/contract/failure';
 import { LIMITS } from '@/contract/limits';
 
 import { createQueue } from '../async';
+import { createFirebaseLifecycle, type Firebase } from './firebaseApp';
 import type { Portal } from './portal';
 
-export interface Firebase {
-  auth: Auth;
-  functions: Functions;
-}
-
-export function startFirebase(options: FirebaseOptions, persistence: Persistence): Firebase {
-  const app = initializeApp(options);
-  return {
-    auth: initializeAuth(app, { persistence }),
-    functions: getFunctions(app, FUNCTIONS_REGION),
-  };
+interface CallRequest<Name extends CallName> {
+  name: Name;
+  input: CallInput<Name>;
+  isSignedIn: boolean;
+  /** An anonymous user that the server rejected on the first attempt. */
+  rejectedUid?: string;
 }
 
 const SDK_FAILURES: Record<string, FailureKind> = {
@@ -49,54 +39,62 @@ function throwAsFailure(error: unknown): never {
 }
 
 /** The SDK's own time-out leaves out the time that getting an ID token takes. */
-function withinTimeLimit<Result>(work: Promise<Result>): Promise<Result> {
+function enforceTimeout<Result>(work: Promise<Result>): Promise<Result> {
   return new Promise((resolve, reject) => {
     const timer = setTimeout(() => reject(new Failure('timeout')), LIMITS.callTimeoutMs);
     void work.then(resolve, reject).finally(() => clearTimeout(timer));
   });
 }
 
-/** Firebase starts at the first call, so that starting the app never waits for it. */
-export function createCloudPortal(start: () => Firebase): Portal {
-  let started: Firebase | undefined;
-  const firebase = () => (started ??= start());
-  // Parallel calls must end up with one anonymous user between them.
-  const inTurn = createQueue();
+async function resolveUser(auth: Auth, isSignedIn: boolean, rejectedUid?: string) {
+  await auth.authStateReady();
+  const user = auth.currentUser;
+  if (user && user.isAnonymous !== isSignedIn && user.uid !== rejectedUid) return user;
+  if (isSignedIn) throw new Failure('signInExpired');
+  await auth.signOut();
+  return (await signInAnonymously(auth)).user;
+}
 
-  async function identify(isSignedIn: boolean, refusedUid?: string) {
-    const { auth } = firebase();
-    await auth.authStateReady();
-    const user = auth.currentUser;
-    if (user && user.isAnonymous !== isSignedIn && user.uid !== refusedUid) return user;
-    if (isSignedIn) throw new Failure('signInExpired');
-    await auth.signOut();
-    return (await signInAnonymously(auth)).user;
-  }
+export function createCloudPortal(startFirebase: () => Firebase): Portal {
+  const { withFirebase, addRetainedListings } = createFirebaseLifecycle(startFirebase);
+  // Auth operations are serialized, so concurrent calls share one anonymous user.
+  const enqueueAuthOperation = createQueue();
 
-  async function send<Name extends CallName>(
-    name: Name,
-    input: CallInput<Name>,
-    isSignedIn: boolean,
-    refusedUid?: string,
+  async function callFunction<Name extends CallName>(
+    firebase: Firebase,
+    request: CallRequest<Name>,
   ): Promise<CallOutput<Name>> {
-    const user = await inTurn(() => identify(isSignedIn, refusedUid)).catch(throwAsFailure);
+    const { name, input, isSignedIn, rejectedUid } = request;
+    const user = await enqueueAuthOperation(() =>
+      resolveUser(firebase.auth, isSignedIn, rejectedUid),
+    ).catch(throwAsFailure);
     try {
-      // Left to itself, the SDK sends a call with no token when it cannot renew one.
+      // The SDK would otherwise send the call without a token when it cannot refresh one.
       await user.getIdToken().catch(throwAsFailure);
-      const callable = httpsCallable<unknown, CallOutput<Name>>(firebase().functions, name);
-      return (await callable(input).catch(throwAsFailure)).data;
+      const callable = httpsCallable<unknown, CallOutput<Name>>(firebase.functions, name);
+      const { data } = await callable(input).catch(throwAsFailure);
+      if ('caches' in data) addRetainedListings(data.caches.length);
+      return data;
     } catch (error) {
-      // Firebase may remove an anonymous user, and a new one serves as well.
-      if (isSignedIn || refusedUid || !failedWith(error, 'signInExpired')) throw error;
-      return send(name, input, isSignedIn, user.uid);
+      // Firebase may delete an anonymous user, in which case the call is retried with a new one.
+      if (isSignedIn || rejectedUid || !failedWith(error, 'signInExpired')) throw error;
+      return callFunction(firebase, { ...request, rejectedUid: user.uid });
     }
   }
 
+  async function runAuthOperation(operation: (auth: Auth) => Promise<unknown>): Promise<void> {
+    await withFirebase(({ auth }) => enqueueAuthOperation(() => operation(auth))).catch(
+      throwAsFailure,
+    );
+  }
+
   return {
-    call: (name, input, { isSignedIn }) => withinTimeLimit(send(name, input, isSignedIn)),
-    async assumeIdentity(customToken) {
-      await inTurn(() => signInWithCustomToken(firebase().auth, customToken)).catch(throwAsFailure);
-    },
-    dropIdentity: () => inTurn(() => firebase().auth.signOut()),
+    call: (name, input, { isSignedIn }) =>
+      enforceTimeout(
+        withFirebase((firebase) => callFunction(firebase, { name, input, isSignedIn })),
+      ),
+    assumeIdentity: (customToken) =>
+      runAuthOperation((auth) => signInWithCustomToken(auth, customToken)),
+    dropIdentity: () => runAuthOperation((auth) => auth.signOut()),
   };
 }

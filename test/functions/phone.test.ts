@@ -28,6 +28,18 @@ test('an anonymous user that Firebase has removed is replaced unnoticed', async 
   assert.equal((await phone.download(['OP0002'])).added, 1);
 });
 
+test('the Firebase app is replaced after 1,000 listings and keeps its user', async (context) => {
+  const { phone } = await start(context, await newUser());
+  const firstAuth = phone.auth;
+  const expectedUid = firstAuth.currentUser.uid;
+  await phone.download(
+    await portal.generate({ prefix: 'FR', count: 1_000, center: { lat: -30, lon: -30 } }),
+  );
+  await phone.download(['OP0001']);
+  assert.notEqual(phone.auth, firstAuth);
+  assert.equal(phone.auth.currentUser.uid, expectedUid);
+});
+
 test('field report: a draft from 00:30 in Warsaw keeps its day when it is sent from New York', async (context) => {
   const user = await newUser();
   const { phone, logs, sync } = await start(context, user);

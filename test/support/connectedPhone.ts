@@ -15,12 +15,15 @@ export const CALLBACK_URL = `http://localhost:${testPorts().app}/oauth`;
 
 /** The app's own runtime and Firebase client on the emulators, signed in if a user is given. */
 export async function connectedPhone(user) {
-  const app = initializeApp(EMULATED_PROJECT, randomUUID());
-  const firebase = { auth: getAuth(app), functions: getFunctions(app, FUNCTIONS_REGION) };
-  onEmulators(firebase, LOOPBACK, testPorts());
+  const appName = randomUUID();
+  function startFirebase() {
+    const app = initializeApp(EMULATED_PROJECT, appName);
+    phone.auth = getAuth(app);
+    const firebase = { auth: phone.auth, functions: getFunctions(app, FUNCTIONS_REGION) };
+    return onEmulators(firebase, LOOPBACK, testPorts());
+  }
 
-  const phone = createPhone({ portal: createCloudPortal(() => firebase) });
-  phone.auth = firebase.auth;
+  const phone = createPhone({ portal: createCloudPortal(startFirebase) });
   phone.callbackUrl = CALLBACK_URL;
   phone.authorize = async (url) => (await answerConsent(url, user)).href;
   await phone.start();
