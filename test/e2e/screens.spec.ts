@@ -39,3 +39,10 @@ for (const look of LOOKS) {
     });
   });
 }
+
+test('axe finds nothing serious on the database error screen', async ({ app }) => {
+  const secondTab = await app.page.context().newPage();
+  await secondTab.goto('/');
+  await expect(secondTab.getByText('Your saved caches could not be opened')).toBeVisible();
+  expect(await seriousFindings(secondTab)).toEqual([]);
+});
