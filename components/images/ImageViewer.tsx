@@ -87,7 +87,8 @@ function FittedImage(image: { fileName: string; label: string }) {
           // exceeds its 100 MB canvas limit, whereas iOS would downscale to the view's size.
           contentFit="fill"
           allowDownscaling={Platform.OS === 'android'}
-          onLoad={({ source }) => setAspectRatio(source.width / source.height)}
+          // An SVG without dimensions may report 0 × 0. It gets a square frame.
+          onLoad={({ source }) => setAspectRatio(source.width / source.height || 1)}
         />
       </View>
     </View>
