@@ -29,7 +29,6 @@ export function LogEditor(props: Props) {
     defaultValues: formOf(restoredEntry ?? initial),
   });
   const { value: type, onChange: setType } = useController({ control, name: 'type' }).field;
-  const date = useWatch({ control, name: 'date' });
   const hasUnsavedChanges = formState.isDirty || Boolean(restoredEntry);
   const leave = useLeaveGuard(hasUnsavedChanges, () => onUnsavedChange?.(null));
 
@@ -40,7 +39,7 @@ export function LogEditor(props: Props) {
     onUnsavedChange?.(hasUnsavedChanges ? entryOf(getValues()) : null);
   }, [formValues, isSavingOrSaved, hasUnsavedChanges, getValues, onUnsavedChange]);
 
-  const prefilled = prefill?.({ type, date });
+  const prefilled = prefill?.(getValues());
   const lastPrefilled = useRef(initial.text);
   useEffect(() => {
     if (prefilled === undefined || getValues('text') !== lastPrefilled.current) return;

@@ -31,7 +31,7 @@ const portalType = (log: LogSubmission) =>
   isAttendance(log) ? 'Attended' : PORTAL_TYPES[log.type];
 
 /** A rejection has no error code, so the rejected field is derived from its English `message`. */
-function createRejection(message: string): LogOutcome {
+function createRejection(message: string): Extract<LogOutcome, { accepted: false }> {
   if (/password/i.test(message)) return { accepted: false, message, rejectedField: 'password' };
   if (/recommend/i.test(message)) return { accepted: false, message, rejectedField: 'recommend' };
   return { accepted: false, message };
@@ -76,11 +76,16 @@ async function submitEntry(access: Access, log: LogSubmission): Promise<LogOutco
     return { accepted: true, portalLogId: response.log_uuid, ...(warning && { warning }) };
   }
 
+  const rejection = createRejection(response.message);
   // The portal does not trim passwords, and phone keyboards add a space after a word.
-  if (log.password && log.password !== log.password.trim() && /password/i.test(response.message)) {
+  if (
+    log.password &&
+    log.password !== log.password.trim() &&
+    rejection.rejectedField === 'password'
+  ) {
     return submitEntry(access, { ...log, password: log.password.trim() });
   }
-  return createRejection(response.message);
+  return rejection;
 }
 
 /** A portal database without 4-byte UTF-8 stores each emoji as one or four question marks. */
