@@ -1,13 +1,31 @@
 import { expect, newUser, portal, test } from './fixtures';
 
-test('declining or closing the portal’s page is no error', async ({ app, page }) => {
-  const user = await newUser();
+test('declining on the portal’s page is no error', async ({ app, page }) => {
   await app.tab('Settings');
-  await (await app.logInAtPortal(user)).getByRole('button', { name: 'Decline' }).click();
-  await expect(app.button('Sign in')).toBeEnabled();
-  await (await app.logInAtPortal(user)).close();
+  const consentPage = await app.logInAtPortal(await newUser());
+  await expect(app.button('Sign in')).toBeDisabled();
+  await consentPage.getByRole('button', { name: 'Decline' }).click();
   await expect(app.button('Sign in')).toBeEnabled();
   await expect(page.getByRole('alert')).toHaveCount(0);
+});
+
+test('closing the portal’s page is no error', async ({ app, page }) => {
+  await app.tab('Settings');
+  const consentPage = await app.logInAtPortal(await newUser());
+  await expect(app.button('Sign in')).toBeDisabled();
+  await consentPage.close();
+  await expect(app.button('Sign in')).toBeEnabled();
+  await expect(page.getByRole('alert')).toHaveCount(0);
+});
+
+test('a sign-in succeeds after a declined one', async ({ app }) => {
+  const user = await newUser();
+  await app.tab('Settings');
+  const firstConsentPage = await app.logInAtPortal(user);
+  await firstConsentPage.getByRole('button', { name: 'Decline' }).click();
+  const secondConsentPage = await app.logInAtPortal(user);
+  await secondConsentPage.getByRole('button', { name: 'Allow' }).click();
+  await expect(app.text(`Signed in as ${user.name}`)).toBeVisible();
 });
 
 test('a watchlist of 620 arrives whole, with the user’s notes and finds', async ({ app }) => {

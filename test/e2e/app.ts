@@ -70,12 +70,16 @@ export function drive(page) {
       await page.getByRole('dialog').getByRole('button', exactly(item)).click();
     },
 
-    /** Opens the portal's page and logs in there. */
+    /**
+     * Logs in at the portal and returns its popup once the consent page has loaded.
+     * Chromium drops a `close()` that arrives during a navigation, and the call never resolves.
+     */
     async logInAtPortal({ name, password }) {
       const [portal] = await Promise.all([page.waitForEvent('popup'), app.tap(/^Sign in/)]);
       await portal.getByLabel('Username').fill(name);
       await portal.getByLabel('Password').fill(password);
       await portal.getByRole('button', { name: 'Log in' }).click();
+      await expect(portal.getByRole('button', { name: 'Allow' })).toBeVisible();
       return portal;
     },
 
