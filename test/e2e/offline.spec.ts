@@ -42,6 +42,14 @@ test('field report: never opened, offline, after a restart: every picture shows,
   expect(requests).toEqual([]);
 });
 
+test('the background image of a description is shown offline', async ({ app }) => {
+  await app.download('OP000F');
+  await app.untilAllReady();
+  await app.restartOffline();
+  await app.open('OP000F');
+  await expectPictures(app.button('Background image').locator('img'), 1);
+});
+
 test('online too, a hostile description runs nothing and asks for nothing', async ({
   app,
   page,

@@ -65,7 +65,7 @@ ${row('td', 'Trzeci|5:42|5:45|5:47|5:50|5:53|5:56|5:59|6:01')}
     shortDescription: 'Opis pełen sztuczek, z których żadna nie powinna zadziałać.',
     description: `<style>body { background: url(//${SITE_HOST}/trap/sheet.png) }</style>
 <script>document.title = 'trap'; fetch('//${SITE_HOST}/trap/script');</script>
-<p onclick="alert('trap')" style="background-image: url('//${SITE_HOST}/trap/style.png')">Trzej matematycy złamali niedaleko stąd szyfr Enigmy. Tobie wystarczą trzy cyfry.</p>
+<p onclick="alert('trap')" style="background-image: url('${pictureUrl('puzzle-rotors')}')">Trzej matematycy złamali niedaleko stąd szyfr Enigmy. Tobie wystarczą trzy cyfry.</p>
 <iframe src="trap/frame" width="300" height="80"></iframe>
 <p><img src="${pictureUrl('puzzle-enigma')}" onload="alert('trap')" onerror="alert('trap')" alt="Szyfr" /></p>
 <p><a href="javascript:alert('trap')">Sprawdź rozwiązanie</a></p>`,

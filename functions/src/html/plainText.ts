@@ -1,6 +1,6 @@
 import { Parser } from 'htmlparser2';
 
-import { inlineImage, webUrl, type InlineImage } from './urls';
+import { findBackgroundImages, inlineImage, webUrl, type InlineImage } from './urls';
 
 const BLOCK = /^(?:p|div|li|tr|hr|h[1-6]|blockquote|pre)$/;
 const UNSEEN = /^(?:script|style|title)$/;
@@ -23,6 +23,7 @@ export function plainText(html: string, site: string): { text: string; images: I
 
   new Parser({
     onopentag(name, attributes) {
+      for (const image of findBackgroundImages(attributes, site)) images.push(image);
       if (name === 'br') breakLine();
       else if (BLOCK.test(name)) endBlock();
       else if (UNSEEN.test(name)) isUnseen = true;

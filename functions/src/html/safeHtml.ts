@@ -2,7 +2,7 @@ import sanitizeHtml, { type Attributes, type Tag, type Transformer } from 'sanit
 
 import { LIMITS } from '@/contract/limits';
 
-import { inlineImage, webUrl, type InlineImage } from './urls';
+import { findBackgroundImages, inlineImage, webUrl, type InlineImage } from './urls';
 
 const words = (list: string) => list.trim().split(/\s+/);
 
@@ -39,14 +39,8 @@ const EMBEDDED_IMAGE = /^data:image\/[\w+.-]+[;,]/i;
 const NOTHING: Tag = { tagName: 'span', attribs: {} };
 
 function link({ href, ...others }: Attributes, site: string): Tag {
-  const url = href?.startsWith('#') ? null : webUrl(href, site);
+  const url = webUrl(href, site);
   return { tagName: 'a', attribs: url ? { href: url, ...others } : others };
-}
-
-/** Media cannot be saved for offline use, so the tag becomes a link to its source. */
-function createMediaLink({ src, data }: Attributes, site: string): Tag {
-  const href = webUrl(src ?? data, site);
-  return href ? { tagName: 'a', attribs: { href }, text: 'Embedded media (online)' } : NOTHING;
 }
 
 function withinLimit(html: string): string {
@@ -55,10 +49,30 @@ function withinLimit(html: string): string {
   return html.slice(0, read);
 }
 
-/** An owner's HTML with nothing left that can run, and nothing that loads but the listed images. */
+/**
+ * Returns an owner's HTML with nothing left that can run, and nothing that loads but `images`.
+ * `backgroundImages` are removed from the HTML and listed separately, because they can hold a puzzle.
+ */
 export function safeDescription(source: string, site: string) {
   const images: InlineImage[] = [];
-  const transformMedia: Transformer = (_, attributes) => createMediaLink(attributes, site);
+  const backgroundImages: InlineImage[] = [];
+
+  function createImageTag(attributes: Attributes): Tag {
+    const { src = '', ...others } = attributes;
+    const image = inlineImage(attributes, site);
+    if (image) images.push(image);
+    const safeSource = image?.url ?? (EMBEDDED_IMAGE.test(src.trim()) ? src.trim() : '');
+    return { tagName: 'img', attribs: { src: safeSource, ...others } };
+  }
+
+  const transformMedia: Transformer = (_, attributes) => {
+    const url = webUrl(attributes.src ?? attributes.data, site);
+    if (!url) return NOTHING;
+    if (attributes.type?.startsWith('image/')) return createImageTag({ ...attributes, src: url });
+    // Other media cannot be saved for offline use, so the tag becomes a link to its source.
+    return { tagName: 'a', attribs: { href: url }, text: 'Embedded media (online)' };
+  };
+
   const kept = withinLimit(source);
   const html = sanitizeHtml(kept, {
     allowedTags: TAGS,
@@ -67,19 +81,16 @@ export function safeDescription(source: string, site: string) {
     allowedSchemesByTag: { img: ['http', 'https', 'data'] },
     nonTextTags: words('script style textarea option title xmp'),
     exclusiveFilter: ({ tag, attribs }) => tag === 'img' && !attribs.src,
+    onOpenTag: (_, attributes) => {
+      for (const image of findBackgroundImages(attributes, site)) backgroundImages.push(image);
+    },
     transformTags: {
       a: (_, attributes) => link(attributes, site),
+      img: (_, attributes) => createImageTag(attributes),
       ...Object.fromEntries(MEDIA_TAGS.map((tagName) => [tagName, transformMedia])),
-      img: (tagName, attributes) => {
-        const { src = '', ...others } = attributes;
-        const image = inlineImage(attributes, site);
-        if (image) images.push(image);
-        const safeSource = image?.url ?? (EMBEDDED_IMAGE.test(src.trim()) ? src.trim() : '');
-        return { tagName, attribs: { src: safeSource, ...others } };
-      },
     },
   });
-  return { html, images, isCut: kept.length < source.length };
+  return { html, images, backgroundImages, isCut: kept.length < source.length };
 }
 
 /** Text and links alone. */

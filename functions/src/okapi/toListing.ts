@@ -70,7 +70,7 @@ export function toListing(cache: Geocache, site: string, isSignedIn: boolean): L
         point: unlessHidden(waypoint.location),
       })),
     images: [
-      ...placed(attached(cache.images), 'gallery', null),
+      ...placed([...attached(cache.images), ...description.backgroundImages], 'gallery', null),
       ...placed(description.images, 'description', null),
       ...logs.flatMap((log) =>
         placed([...attached(log.images), ...log.body.images], 'log', log.uuid),

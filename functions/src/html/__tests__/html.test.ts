@@ -53,10 +53,51 @@ test.each([
   ],
 ])('%s is cleaned', (html, expected) => expect(clean(html)).toBe(expected));
 
+test.each([
+  '<p style="background-image: url(a.png)">',
+  '<p style="background-image:url(&quot;a.png&quot;);">',
+  `<p style="color: red; BACKGROUND: #fff URL( 'a.png' ) no-repeat">`,
+  '<ul style="list-style-image: url(//portal.example/a.png)">',
+  '<table background="a.png">',
+])('the background image of %s is listed', (html) => {
+  expect(safeDescription(html, SITE).backgroundImages).toEqual([
+    { url: 'https://portal.example/a.png', caption: 'Background image' },
+  ]);
+});
+
+test.each([
+  ['url(a.png), url(b.png)', ['a.png', 'b.png']],
+  ["url('mapa (1).png')", ['mapa%20(1).png']],
+  ['url(a.png?x=1&amp;y=2)', ['a.png?x=1&y=2']],
+  ["url(), url(''), url(#gradient), url('javascript:x()'), url(file:///a.png)", []],
+])('the CSS value %s lists %j', (value, expectedPaths) => {
+  const { backgroundImages } = safeDescription(`<p style="background: ${value}">`, SITE);
+  expect(backgroundImages.map(({ url }) => url)).toEqual(expectedPaths.map((path) => SITE + path));
+});
+
+test('the background image of a log is listed', () => {
+  const { images } = plainText('<p style="background: url(a.png)">a</p>', SITE);
+  expect(images).toEqual([{ url: 'https://portal.example/a.png', caption: 'Background image' }]);
+});
+
+test.each([
+  '<embed src="a.php" type="image/svg+xml" width="210" />',
+  '<object data="a.php" type="image/svg+xml" width="210"><param name="x" value="y" /></object>',
+])('%s becomes a listed image', (source) => {
+  expect(safeDescription(source, SITE)).toMatchObject({
+    html: '<img src="https://portal.example/a.php" width="210" />',
+    images: [{ url: 'https://portal.example/a.php' }],
+  });
+});
+
+test('the fallback text of an image object with no source is kept', () => {
+  expect(clean('<object type="image/svg+xml">A = 7</object>')).toContain('A = 7');
+});
+
 test('no soup of tags leaves anything that can run, or load what is not a listed image', () => {
   const piece = fc.constantFrom(
     ...'< > </ " \' = <!-- --> <![CDATA[ &lt; &#x3c; / x'.split(' '),
-    ...'img a p svg math script style iframe table noscript textarea video'
+    ...'img a p svg math script style iframe table noscript textarea video embed object'
       .split(' ')
       .flatMap((tag) => [`<${tag} `, `<${tag}>`, `</${tag}>`]),
     ...[
@@ -65,6 +106,8 @@ test('no soup of tags leaves anything that can run, or load what is not a listed
       ' href=javascript:x',
       ' onerror=x',
       ' background=x',
+      ' type=image/svg+xml',
+      ' data=//h.example/c',
       ' style="background:url(x)"',
     ],
   );
