@@ -21,12 +21,18 @@ function watchSimulated(onFix: (fix: Fix) => void): Stop {
   };
 }
 
-const permission = () =>
-  Promise.resolve({ granted: simulator.getState().access !== 'denied', canAskAgain: false });
+const getPermission: LocationService['permission'] = () => {
+  const { access } = simulator.getState();
+  return Promise.resolve({
+    granted: access !== 'denied',
+    canAskAgain: false,
+    android: { accuracy: access === 'approximate' ? 'coarse' : 'fine' },
+  });
+};
 
 export const location: LocationService = {
-  permission,
-  requestPermission: permission,
+  permission: getPermission,
+  requestPermission: getPermission,
   isSwitchedOn: () => Promise.resolve(simulator.getState().access !== 'off'),
 
   watch(accuracy, onFix) {

@@ -8,7 +8,7 @@ import { START_POINT } from '../portal/samples/guide';
 /** The world around the simulated phone. It outlasts a reload, as the real one outlasts a restart. */
 export interface World {
   isAirplaneMode: boolean;
-  access: 'granted' | 'denied' | 'off';
+  access: 'granted' | 'approximate' | 'denied' | 'off';
   gps: 'simulated' | 'browser' | 'lost';
   position: Point;
   accuracy: number;

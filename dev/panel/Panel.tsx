@@ -97,7 +97,12 @@ function Phone() {
       <Select
         label="Location permission"
         name="access"
-        options={{ granted: 'Granted', denied: 'Denied', off: 'Location off' }}
+        options={{
+          granted: 'Granted',
+          approximate: 'Approximate',
+          denied: 'Denied',
+          off: 'Location off',
+        }}
       />
       <Select
         label="Magnetometer"

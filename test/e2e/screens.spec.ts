@@ -1,6 +1,6 @@
 import { source as axeSource } from 'axe-core';
 
-import { expect, test } from './fixtures';
+import { expect, newUser, test } from './fixtures';
 import { tour } from './tour';
 import { scratch } from '../../dev/stack/paths';
 
@@ -25,17 +25,57 @@ const LOOKS = [
 
 for (const look of LOOKS) {
   const name = `${look.colorScheme}-${look.viewport.width}`;
+
+  async function captureAndScan(page, screenName) {
+    await page.screenshot({
+      path: scratch('screens', name, `${screenName}.png`),
+      animations: 'disabled',
+    });
+    expect.soft(await seriousFindings(page), screenName).toEqual([]);
+  }
+
   test.describe(name, () => {
     test.use(look);
+
     test('axe finds nothing serious on any screen', async ({ app, page }) => {
       test.slow();
-      await tour(app, async (stop) => {
-        await page.screenshot({
-          path: scratch('screens', name, `${stop}.png`),
-          animations: 'disabled',
-        });
-        expect.soft(await seriousFindings(page), stop).toEqual([]);
+      await tour(app, (screenName) => captureAndScan(page, screenName));
+    });
+
+    test('axe finds nothing serious with an approximate location', async ({ app, page }) => {
+      await app.download('OP0001');
+      await app.simulate({ access: 'approximate' });
+      await app.tab('Caches');
+      await expect(app.text('Precise location needed')).toBeVisible();
+      await captureAndScan(page, 'caches-approximate');
+      await app.open('OP0001');
+      await app.tap('Navigate');
+      await expect(page).toHaveURL(/compass$/);
+      await expect(app.text('Precise location needed')).toBeVisible();
+      await captureAndScan(page, 'compass-approximate');
+    });
+
+    test('axe finds nothing serious with an unreachable image', async ({ app, page }) => {
+      await page.route(/forest-garden/, (route) => route.abort());
+      await app.download('OP0004');
+      await app.open('OP0004');
+      await expect(app.text(/^A picture’s site did not answer/)).toBeVisible();
+      await captureAndScan(page, 'cache-unreachable-image');
+    });
+
+    test('axe finds nothing serious with a warning on a sent log', async ({ app, page }) => {
+      const warning = 'However, your cache rating was ignored.';
+      await page.route('**/submitLog', async (route) => {
+        const { result } = await (await route.fetch()).json();
+        await route.fulfill({ json: { result: { ...result, warning } } });
       });
+      await app.signIn(await newUser());
+      await app.download('OP0008');
+      await app.writeLog('OP0008', { rating: 5 });
+      await app.openMyLogs();
+      await app.tap('Sync all');
+      await expect(app.text(warning)).toBeVisible();
+      await captureAndScan(page, 'my-logs-warning');
     });
   });
 }
