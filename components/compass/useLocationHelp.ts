@@ -1,5 +1,5 @@
 import { useAttempt } from '@/components/ui';
-import type { PositionState } from '@/lib/navigation/positionFeed';
+import { isAccessBlocked, type PositionState } from '@/lib/navigation/positionFeed';
 import { useRuntime } from '@/lib/runtimeContext';
 
 const HELP = {
@@ -24,7 +24,7 @@ const HELP = {
 export function useLocationHelp(access: PositionState['access']) {
   const { location } = useRuntime().services;
   const attempt = useAttempt();
-  if (access === 'granted' || access === 'unknown') return undefined;
+  if (!isAccessBlocked(access)) return undefined;
   const { page, ...words } = HELP[access];
   const onPress = () => attempt(() => location.openSettings(page));
   return { ...words, action: { label: 'Open settings', onPress } };

@@ -1,6 +1,6 @@
 import { unlessCancelled } from '../async';
 import type { Fix, Stop } from '../services';
-import type { PositionFeed } from './positionFeed';
+import { isAccessBlocked, type PositionFeed } from './positionFeed';
 
 const FIX_TIMEOUT_MS = 30_000;
 /** A fix from a few seconds ago may be from before the car stopped. */
@@ -25,7 +25,7 @@ export async function locate(feed: PositionFeed, signal: AbortSignal): Promise<F
     stops.push(
       () => clearTimeout(timer),
       feed.store.subscribe(({ access, fix }) => {
-        if (access !== 'granted' && access !== 'unknown') reject(new Error(ERROR_MESSAGES[access]));
+        if (isAccessBlocked(access)) reject(new Error(ERROR_MESSAGES[access]));
         else if (fix && fix.time >= since) resolve(fix);
       }),
       feed.follow('good'),

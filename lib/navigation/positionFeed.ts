@@ -13,6 +13,10 @@ export interface PositionState {
   isOld: boolean;
 }
 
+/** Returns true if no fix will arrive until the user changes a system setting. */
+export const isAccessBlocked = (access: PositionState['access']) =>
+  access !== 'granted' && access !== 'unknown';
+
 export type PositionStore = StoreApi<PositionState>;
 
 const OLD_AFTER_MS = 20_000;
