@@ -1,4 +1,5 @@
 import { createPhone } from './phone';
+import { delay } from '../../lib/async';
 
 const phones = [];
 afterEach(() => phones.splice(0).forEach((phone) => phone.discard()));
@@ -31,7 +32,7 @@ export async function waitUntil(check) {
       return await check();
     } catch (error) {
       if (triesLeft === 0) throw error;
-      await new Promise((resolve) => setTimeout(resolve, 10));
+      await delay(10);
     }
   }
 }
